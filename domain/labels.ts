@@ -1,0 +1,29 @@
+import { MAX_TEXT_LENGTHS } from './limits';
+import type { Column } from './records';
+
+/** The label of a deliberately empty exposure (U+00D7, not the letter X). */
+export const BLANK_LABEL = '×';
+
+export const DRAWING_MARKS = ['inbetween', 'breakdown', 'key'] as const;
+export type DrawingMark = (typeof DRAWING_MARKS)[number];
+
+export function getDrawingMark(column: Column, label: string): DrawingMark {
+  if (column.keyLabels.includes(label)) return 'key';
+  return column.breakdownLabels.includes(label) ? 'breakdown' : 'inbetween';
+}
+
+/**
+ * Adds `step` to the trailing digits of `label`, keeping its prefix and zero padding and stopping
+ * at 1: `A009` + 1 is `A010`. Returns `label` unchanged if it has no trailing digits or the result
+ * would be too long.
+ */
+export function incrementLabel(label: string, step: number): string {
+  const digits = /\d+$/.exec(label)?.[0];
+  if (digits === undefined || step === 0) return label;
+  // A label holds up to 20 digits, which exceeds Number.MAX_SAFE_INTEGER.
+  const sum = BigInt(digits) + BigInt(step);
+  const paddedLength = digits.startsWith('0') ? digits.length : 0;
+  const nextLabel =
+    label.slice(0, -digits.length) + String(sum < 1 ? 1 : sum).padStart(paddedLength, '0');
+  return nextLabel.length <= MAX_TEXT_LENGTHS.label ? nextLabel : label;
+}
