@@ -1,0 +1,8 @@
+import { AccessibilityInfo } from 'react-native';
+
+import type { ScreenReader } from '@/services/services';
+
+export const screenReader: ScreenReader = {
+  announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
+  focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+};

@@ -1,0 +1,76 @@
+import { batch } from '@legendapp/state';
+
+import type { ChangeSet } from '@/domain/changeSet';
+import { applyLibraryChanges, type Library } from '@/domain/library';
+import { addTimestamps } from '@/domain/timestamps';
+import { describeEditError } from '@/helpers/errorMessages';
+import { commitChangeSet } from '@/services/database/commitChangeSet';
+import type { Repository } from '@/services/database/repository';
+import { createSerialQueue, type SerialQueue } from '@/services/serialQueue';
+import type { Clock } from '@/services/services';
+
+import { createSnapshot, type ReadonlySnapshot } from './snapshot';
+import type { ToastStore } from './toastStore';
+
+interface SheetCommit {
+  sceneId: string;
+  /** Runs after the commit, in the batch that publishes the library. */
+  publishSheet: (committedChangeSet: ChangeSet) => void;
+}
+
+/** The one path of every edit: compute a change set, commit it, and only then publish it. */
+export interface EditPipeline {
+  library$: ReadonlySnapshot<Library>;
+  /** True while an edit is running. */
+  isEditing$: ReadonlySnapshot<boolean>;
+  /** Runs a read between edits, so that it never sees part of one. */
+  enqueueRead: SerialQueue;
+  /** Runs `task` after all earlier tasks. If it throws, shows the error and resolves with null. */
+  enqueueEdit: <Result>(task: () => Promise<Result>) => Promise<Result | null>;
+  /** Commits `changeSet` with its timestamps and publishes it. Call only inside `enqueueEdit`. */
+  commitAndPublish: (changeSet: ChangeSet, sheetCommit?: SheetCommit) => Promise<void>;
+}
+
+export function createEditPipeline(
+  repository: Repository,
+  library: Library,
+  clock: Clock,
+  toastStore: ToastStore,
+): EditPipeline {
+  const library$ = createSnapshot(library);
+  const isEditing$ = createSnapshot(false);
+  const enqueueTask = createSerialQueue();
+
+  function enqueueEdit<Result>(task: () => Promise<Result>): Promise<Result | null> {
+    return enqueueTask(async () => {
+      isEditing$.set(true);
+      try {
+        return await task();
+      } catch (error) {
+        toastStore.showError(describeEditError(error));
+        return null;
+      } finally {
+        isEditing$.set(false);
+      }
+    });
+  }
+
+  async function commitAndPublish(changeSet: ChangeSet, sheetCommit?: SheetCommit): Promise<void> {
+    const timestamp = clock.getDate().toISOString();
+    const committedChangeSet = addTimestamps(
+      library$.peek(),
+      changeSet,
+      timestamp,
+      sheetCommit?.sceneId,
+    );
+    await commitChangeSet(repository, committedChangeSet);
+    batch(() => {
+      // An Undo button that outlived its step would undo a different one.
+      toastStore.dismissUndoToast();
+      library$.set(applyLibraryChanges(library$.peek(), committedChangeSet));
+      sheetCommit?.publishSheet(committedChangeSet);
+    });
+  }
+
+  return { library$, isEditing$, enqueueRead: enqueueTask, enqueueEdit, commitAndPublish };
+}

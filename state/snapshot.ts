@@ -1,0 +1,27 @@
+import { observable, ObservableHint } from '@legendapp/state';
+
+/** An observable immutable value. `get` is tracked by `useValue`; `peek` is not. */
+export interface ReadonlySnapshot<T> {
+  get: () => T;
+  peek: () => T;
+  /** Returns the function that removes `listener`. */
+  onChange: (listener: (value: T) => void) => () => void;
+}
+
+interface Snapshot<T> extends ReadonlySnapshot<T> {
+  set: (value: T) => void;
+}
+
+/**
+ * Holds `initialValue` inside an opaque object, so that Legend State compares it by reference. It
+ * would otherwise traverse every record on each `set`, even in an opaque array.
+ */
+export function createSnapshot<T>(initialValue: T): Snapshot<T> {
+  const holder$ = observable(ObservableHint.opaque<{ value: unknown }>({ value: initialValue }));
+  return {
+    get: () => holder$.get().value as T,
+    peek: () => holder$.peek().value as T,
+    set: (value) => holder$.set(ObservableHint.opaque({ value })),
+    onChange: (listener) => holder$.onChange(() => listener(holder$.peek().value as T)),
+  };
+}
