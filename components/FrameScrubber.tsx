@@ -1,0 +1,52 @@
+import clamp from 'lodash/clamp';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { SIZES } from '@/constants/tokens';
+import type { Overview } from '@/domain/overview';
+
+import { useMeasuredSize } from './hooks/useMeasuredSize';
+import { useStableCallback } from './hooks/useStableCallback';
+import { OVERVIEW_INSET, TimingOverview } from './TimingOverview';
+
+interface FrameScrubberProps {
+  overview: Overview;
+  trackHeight: number;
+  /** Called with the frame under the finger, as it lands and as it moves. */
+  onScrub: (frame: number) => void;
+  /** Draws the position over the track. The frames span `laneWidth`, from `OVERVIEW_INSET`. */
+  renderThumb: (laneWidth: number) => ReactNode;
+}
+
+/** A `TimingOverview` that can be dragged along. */
+export function FrameScrubber({
+  overview,
+  trackHeight,
+  onScrub,
+  renderThumb,
+}: FrameScrubberProps): ReactElement {
+  const [{ width }, handleLayout] = useMeasuredSize();
+  const laneWidth = width - 2 * OVERVIEW_INSET;
+  const handleTouch = useStableCallback(({ x }: { x: number }) => {
+    const { frameCount } = overview;
+    onScrub(clamp(Math.ceil(((x - OVERVIEW_INSET) / laneWidth) * frameCount), 1, frameCount));
+  });
+  const gesture = useMemo(
+    () => Gesture.Pan().runOnJS(true).minDistance(0).onBegin(handleTouch).onUpdate(handleTouch),
+    [handleTouch],
+  );
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        testID="frame-scrubber"
+        collapsable={false}
+        onLayout={handleLayout}
+        style={{ paddingVertical: (SIZES.touchTarget - trackHeight) / 2 }}
+      >
+        <TimingOverview overview={overview} height={trackHeight} />
+        {laneWidth > 0 && renderThumb(laneWidth)}
+      </View>
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,56 @@
+import type { AccentName } from '@catppuccin/palette';
+import capitalize from 'lodash/capitalize';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ACCENT_NAMES } from '@/constants/palette';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
+
+import { Icon } from './Icon';
+import { useTheme } from './themeContext';
+import { Touchable } from './Touchable';
+
+interface SwatchPickerProps {
+  /** The accessible name of the group. */
+  label: string;
+  /** Undefined when the current colour is not in the palette. */
+  value: AccentName | undefined;
+  onChange: (value: AccentName) => void;
+}
+
+export function SwatchPicker({ label, value, onChange }: SwatchPickerProps): ReactElement {
+  const { getPaletteTone } = useTheme();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.grid}>
+      {ACCENT_NAMES.map((name) => {
+        const { solid, onSolid } = getPaletteTone(name);
+        return (
+          <Touchable
+            key={name}
+            role="radio"
+            aria-label={capitalize(name)}
+            aria-checked={name === value}
+            onPress={() => onChange(name)}
+            style={styles.touchArea}
+          >
+            <View style={[styles.swatch, { backgroundColor: solid }]}>
+              {name === value && <Icon name="check" size={14} colour={onSolid} />}
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
+  // Seven per row, or fewer where seven would be too small to press.
+  touchArea: { width: '14.28%', minWidth: SIZES.touchTarget, padding: SPACING.xs },
+  swatch: {
+    height: 38,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.control,
+  },
+});

@@ -1,0 +1,33 @@
+import { useField } from 'formik';
+import attempt from 'lodash/attempt';
+import isError from 'lodash/isError';
+
+interface FormField<Value> {
+  value: Value;
+  /** Defined once the field has been visited or the form submitted. */
+  error: string | undefined;
+  setValue: (value: Value) => void;
+  markVisited: () => void;
+}
+
+export function useFormField<Value = string>(name: string): FormField<Value> {
+  const [{ value }, { touched, error, initialValue }, helpers] = useField<Value>(name);
+  return {
+    value,
+    error: touched ? error : undefined,
+    setValue: (nextValue) => void helpers.setValue(nextValue),
+    // Leaving a field unchanged shows no error, which would shift the control being pressed.
+    markVisited: () => {
+      if (value !== initialValue) void helpers.setTouched(true);
+    },
+  };
+}
+
+/** Returns `value` cast by the yup `schema`, or null while it is invalid. For live previews. */
+export function castIfValid<Result>(
+  schema: { validateSync: (value: unknown) => Result },
+  value: unknown,
+): Result | null {
+  const result = attempt(() => schema.validateSync(value));
+  return isError(result) ? null : result;
+}

@@ -1,0 +1,61 @@
+import { LegendList } from '@legendapp/list/react-native';
+import range from 'lodash/range';
+import { memo, type ReactElement, useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { countFrames } from '@/domain/frameRange';
+
+import { GridBlock } from './GridBlock';
+import { getBlockRange, ROWS_PER_BLOCK } from './gridLayout';
+import { RowOverlay } from './RowOverlay';
+import type { GridController } from './useGridController';
+
+interface BlockListProps extends Pick<GridController, 'listRef' | 'bottomInset'> {
+  rowCount: number;
+  rowHeight: number;
+  onScroll: (offset: number) => void;
+  onMomentumChange: (hasMomentum: boolean) => void;
+}
+
+function renderBlock({ item: blockIndex }: { item: number }): ReactElement {
+  return <GridBlock blockIndex={blockIndex} />;
+}
+
+export const BlockList = memo(function BlockList({
+  listRef,
+  rowCount,
+  rowHeight,
+  bottomInset,
+  onScroll,
+  onMomentumChange,
+}: BlockListProps): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const blockIndexes = useMemo(() => range(Math.ceil(rowCount / ROWS_PER_BLOCK)), [rowCount]);
+  return (
+    <LegendList
+      key={rowHeight}
+      ref={listRef}
+      data={blockIndexes}
+      renderItem={renderBlock}
+      // The list caches sizes by key, so the key of the last block changes with its row count.
+      keyExtractor={(blockIndex) => String(getBlockRange(blockIndex, rowCount).endFrame)}
+      getFixedItemSize={(blockIndex) =>
+        countFrames(getBlockRange(blockIndex, rowCount)) * rowHeight
+      }
+      estimatedItemSize={ROWS_PER_BLOCK * rowHeight}
+      estimatedListSize={{ width, height }}
+      drawDistance={ROWS_PER_BLOCK * rowHeight}
+      recycleItems
+      maintainVisibleContentPosition={false}
+      ListHeaderComponent={RowOverlay}
+      ListHeaderComponentStyle={styles.rowOverlay}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+      onMomentumScrollBegin={() => onMomentumChange(true)}
+      onMomentumScrollEnd={() => onMomentumChange(false)}
+      contentContainerStyle={{ paddingBottom: bottomInset }}
+      style={styles.list}
+    />
+  );
+});
+
+const styles = StyleSheet.create({ list: { flex: 1 }, rowOverlay: { zIndex: 1 } });

@@ -1,0 +1,95 @@
+import { useValue } from '@legendapp/state/react';
+import { memo, type ReactElement } from 'react';
+import { Text, View } from 'react-native';
+
+import { createStylesHook, useTheme } from '@/components/themeContext';
+import { FONT_FAMILIES } from '@/constants/tokens';
+import { getColumnExposures } from '@/domain/sheet';
+import { findTopExposure } from '@/domain/sheetQueries';
+import type { ReadonlySnapshot } from '@/state/snapshot';
+
+import { ColumnViewport } from './ColumnViewport';
+import { SPAN_INSET_X } from './ExposureSpan';
+import { fitFontSize, LABEL_METRICS } from './fitFontSize';
+import { useGridContext } from './gridContext';
+import { getFirstVisibleFrame } from './gridLayout';
+
+/** Short enough not to cover the label of a row that is half a row below the top. */
+const HEIGHT_RATIO = 0.72;
+const CARRIED_LABEL_METRICS = { ...LABEL_METRICS, maxFontSize: 12 };
+
+interface CarriedLabelProps {
+  /** Null keeps the views mounted but invisible. */
+  label: string | null;
+  colour: string;
+  left: number;
+  width: number;
+  height: number;
+}
+
+const CarriedLabel = memo(function CarriedLabel({
+  label,
+  colour,
+  left,
+  width,
+  height,
+}: CarriedLabelProps): ReactElement {
+  const styles = useStyles();
+  const tone = useTheme().getColumnTone(colour);
+  const text = label === null ? '' : `(${label})`;
+  const fontSize = fitFontSize(text, width, CARRIED_LABEL_METRICS);
+  return (
+    <View style={[styles.background, { left, width }, label === null && styles.hidden]}>
+      <Text
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={[
+          styles.text,
+          { fontSize, lineHeight: height, color: tone.text, backgroundColor: tone.tint },
+        ]}
+      >
+        {text}
+      </Text>
+    </View>
+  );
+});
+
+/** Shows, in parentheses at the top of the viewport, the label of each hold that began above it. */
+export const CarriedLabels = memo(function CarriedLabels({
+  scrollY$,
+}: {
+  scrollY$: ReadonlySnapshot<number>;
+}): ReactElement {
+  const styles = useStyles();
+  const { sheet, layout, renderedColumns } = useGridContext();
+  const { rowHeight, columnWidth } = layout;
+  const topFrame = useValue(() => getFirstVisibleFrame(scrollY$.get(), rowHeight));
+  const height = Math.round(rowHeight * HEIGHT_RATIO);
+  return (
+    <View aria-hidden style={[styles.row, { height }]}>
+      <ColumnViewport>
+        {renderedColumns.map(({ column, left }) => {
+          const exposure = findTopExposure(getColumnExposures(sheet, column.id), topFrame);
+          const label = exposure && exposure.startFrame < topFrame ? exposure.label : null;
+          return (
+            <CarriedLabel
+              key={column.id}
+              label={label}
+              colour={column.colour}
+              left={left + SPAN_INSET_X}
+              width={columnWidth - 2 * SPAN_INSET_X}
+              height={height}
+            />
+          );
+        })}
+      </ColumnViewport>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colours }) => ({
+  row: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  background: { position: 'absolute', backgroundColor: colours.grid },
+  hidden: { opacity: 0 },
+  text: { fontFamily: FONT_FAMILIES.mono, textAlign: 'center' },
+}));

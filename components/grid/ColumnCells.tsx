@@ -1,0 +1,88 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook, useTheme } from '@/components/themeContext';
+import { DIAGNOSTIC_APPEARANCES } from '@/constants/appearances';
+import { RADII } from '@/constants/tokens';
+import { findCoverageFaultsInRange } from '@/domain/coverage';
+import { type FrameRange, getFrameRange, intersectRanges } from '@/domain/frameRange';
+import { getDrawingMark } from '@/domain/labels';
+import type { Column, Exposure } from '@/domain/records';
+import { findExposuresInRange } from '@/domain/sheetQueries';
+
+import { ExposureSpan, SPAN_INSET_X } from './ExposureSpan';
+import { getRangeBounds } from './gridLayout';
+
+interface ColumnCellsProps extends FrameRange {
+  column: Column;
+  exposures: readonly Exposure[];
+  left: number;
+  width: number;
+  rowHeight: number;
+}
+
+/** One column of one block. Children are keyed by index, so that a recycled block reuses its views. */
+export const ColumnCells = memo(function ColumnCells({
+  column,
+  exposures,
+  startFrame,
+  endFrame,
+  left,
+  width,
+  rowHeight,
+}: ColumnCellsProps): ReactElement {
+  const styles = useStyles();
+  const tone = useTheme().getColumnTone(column.colour);
+  const blockRange = { startFrame, endFrame };
+  // An outline that continues into another block is drawn one row too long, and clipped.
+  const outlineRange = { startFrame: startFrame - 1, endFrame: endFrame + 1 };
+  return (
+    <View style={[styles.column, { left, width }]}>
+      {findExposuresInRange(exposures, blockRange).map((exposure, index) => {
+        const range = getFrameRange(exposure);
+        return (
+          <ExposureSpan
+            key={index}
+            label={exposure.label}
+            mark={getDrawingMark(column, exposure.label)}
+            tone={tone}
+            columnWidth={width}
+            rowHeight={rowHeight}
+            {...getRangeBounds(intersectRanges(range, blockRange), rowHeight, startFrame)}
+            hasStart={range.startFrame >= startFrame}
+            hasEnd={range.endFrame <= endFrame}
+          />
+        );
+      })}
+      {findCoverageFaultsInRange(exposures, blockRange).map((fault, index) => (
+        <View
+          key={index}
+          style={[
+            styles.outline,
+            styles[fault.type],
+            getRangeBounds(intersectRanges(fault, outlineRange), rowHeight, startFrame),
+          ]}
+        />
+      ))}
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ getPaletteTone }) => ({
+  column: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
+  outline: {
+    position: 'absolute',
+    left: SPAN_INSET_X,
+    right: SPAN_INSET_X,
+    borderRadius: RADII.exposure,
+  },
+  gap: {
+    borderWidth: 1.5,
+    borderStyle: 'dashed',
+    borderColor: getPaletteTone(DIAGNOSTIC_APPEARANCES.gap.colourName).solid,
+  },
+  overlap: {
+    borderWidth: 2,
+    borderColor: getPaletteTone(DIAGNOSTIC_APPEARANCES.overlap.colourName).solid,
+  },
+}));

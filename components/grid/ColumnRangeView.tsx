@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+
+import type { FrameRange } from '@/domain/frameRange';
+
+import { ColumnViewport } from './ColumnViewport';
+import { useGridContext } from './gridContext';
+import { getRangeBounds } from './gridLayout';
+
+interface ColumnRangeViewProps extends ViewProps {
+  columnId: string;
+  range: FrameRange;
+}
+
+/** A view in the grid's row overlay that covers `range` of one column. */
+export function ColumnRangeView({
+  columnId,
+  range,
+  style,
+  ...viewProps
+}: ColumnRangeViewProps): ReactElement {
+  const { sheet, layout } = useGridContext();
+  const left = sheet.columns.findIndex(({ id }) => id === columnId) * layout.columnWidth;
+  return (
+    <ColumnViewport>
+      <View
+        style={[
+          styles.range,
+          { left, width: layout.columnWidth },
+          getRangeBounds(range, layout.rowHeight),
+          style,
+        ]}
+        {...viewProps}
+      />
+    </ColumnViewport>
+  );
+}
+
+const styles = StyleSheet.create({ range: { position: 'absolute' } });

@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+
+import { FONT_FAMILIES, RADII } from '@/constants/tokens';
+import type { DrawingMark } from '@/domain/labels';
+
+import { fitFontSize, LABEL_METRICS } from './fitFontSize';
+
+const LINE_HEIGHT = 18;
+const MAX_CIRCLE_DIAMETER = 24;
+/** The border and padding on both sides of a key drawing's circle. */
+const CIRCLE_INSET = 7;
+
+interface DrawingLabelProps {
+  label: string;
+  mark: DrawingMark;
+  colour: string;
+  width: number;
+  height: number;
+}
+
+/** A label centred in `height`: circled for a key drawing and underlined for a breakdown. */
+export function DrawingLabel({
+  label,
+  mark,
+  colour,
+  width,
+  height,
+}: DrawingLabelProps): ReactElement {
+  const maxWidth = mark === 'key' ? width - CIRCLE_INSET : width;
+  const boxSize = mark === 'key' ? Math.min(height, MAX_CIRCLE_DIAMETER) : LINE_HEIGHT;
+  const marginTop = (height - boxSize) / 2;
+  const text = (
+    <Text
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[
+        styles.text,
+        {
+          color: colour,
+          maxWidth,
+          fontSize: fitFontSize(label, maxWidth, LABEL_METRICS),
+          marginTop: mark === 'inbetween' ? marginTop : 0,
+        },
+      ]}
+    >
+      {label}
+    </Text>
+  );
+  if (mark === 'inbetween') return text;
+  const circleSize = mark === 'key' && { minWidth: boxSize, height: boxSize };
+  return <View style={[styles[mark], { marginTop, borderColor: colour }, circleSize]}>{text}</View>;
+}
+
+const styles = StyleSheet.create({
+  text: { fontFamily: FONT_FAMILIES.monoBold, lineHeight: LINE_HEIGHT, includeFontPadding: false },
+  key: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    borderRadius: RADII.pill,
+    borderWidth: 1.25,
+  },
+  breakdown: { borderBottomWidth: 2 },
+});

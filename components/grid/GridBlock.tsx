@@ -1,0 +1,82 @@
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { createStylesHook } from '@/components/themeContext';
+import { countFrames } from '@/domain/frameRange';
+import { getColumnExposures } from '@/domain/sheet';
+
+import { ColumnCells } from './ColumnCells';
+import { ColumnViewport } from './ColumnViewport';
+import { describeRows } from './describeRows';
+import { useGridContext } from './gridContext';
+import { getBlockRange } from './gridLayout';
+import { GutterCells } from './GutterCells';
+import { PastEndHatching } from './PastEndHatching';
+import { RulerRow } from './RulerRow';
+
+/** One item of the grid's list: up to `ROWS_PER_BLOCK` rows. */
+export const GridBlock = memo(function GridBlock({
+  blockIndex,
+}: {
+  blockIndex: number;
+}): ReactElement | null {
+  const styles = useStyles();
+  const { sheet, fps, layout, renderedColumns, rowActions, onRowAction } = useGridContext();
+  const { rowHeight } = layout;
+  const range = getBlockRange(blockIndex, layout.rowCount);
+  const rowCount = countFrames(range);
+  // The list still holds a block for one render after the sheet has become shorter.
+  if (rowCount < 1) return null;
+  const pastEndRowCount = Math.min(range.endFrame - sheet.scene.lengthFrames, rowCount);
+
+  return (
+    <View style={{ height: rowCount * rowHeight }}>
+      {describeRows(sheet, fps, range).map((description, rowIndex) => (
+        <RulerRow
+          key={rowIndex}
+          frame={range.startFrame + rowIndex}
+          fps={fps}
+          frameDigitCount={layout.frameDigitCount}
+          description={description}
+          rowActions={rowActions}
+          onRowAction={onRowAction}
+        />
+      ))}
+      <View aria-hidden style={styles.cells}>
+        <View style={[styles.ruler, { width: layout.rulerWidth }]} />
+        {pastEndRowCount > 0 && (
+          <PastEndHatching width={layout.width} height={pastEndRowCount * rowHeight} />
+        )}
+        <ColumnViewport>
+          {renderedColumns.map(({ column, left }) => (
+            <ColumnCells
+              key={column.id}
+              {...range}
+              column={column}
+              exposures={getColumnExposures(sheet, column.id)}
+              left={left}
+              width={layout.columnWidth}
+              rowHeight={rowHeight}
+            />
+          ))}
+        </ColumnViewport>
+        <GutterCells
+          {...range}
+          markers={sheet.markers}
+          width={layout.gutterWidth}
+          rowHeight={rowHeight}
+        />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = createStylesHook(({ colours }) => ({
+  cells: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  ruler: {
+    flex: 1,
+    borderRightWidth: 1,
+    borderColor: colours.divider,
+    backgroundColor: colours.ruler,
+  },
+}));

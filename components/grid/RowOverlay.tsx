@@ -1,0 +1,57 @@
+import { type ReactElement, useContext } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { createStylesHook, useTheme } from '@/components/themeContext';
+import { RADII, SPACING } from '@/constants/tokens';
+
+import { RowOverlayContext, useGridContext } from './gridContext';
+
+/** A layer that scrolls with the rows and covers all of them. Its origin is the top of frame 1. */
+export function RowOverlay(): ReactElement {
+  const styles = useStyles();
+  const { getPaletteTone } = useTheme();
+  const { sheet, layout } = useGridContext();
+  const { lengthFrames } = sheet.scene;
+  return (
+    <View style={styles.origin}>
+      <View aria-hidden style={[styles.layer, { height: layout.rowCount * layout.rowHeight }]}>
+        {layout.rowCount > lengthFrames && (
+          <View style={[styles.endLine, { top: lengthFrames * layout.rowHeight - 2 }]}>
+            <View style={styles.endBadge}>
+              <AppText
+                variant="caption"
+                colour={getPaletteTone('red').onSolid}
+                allowFontScaling={false}
+              >
+                Scene ends
+              </AppText>
+            </View>
+          </View>
+        )}
+        {useContext(RowOverlayContext)}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ getPaletteTone }) => ({
+  origin: { zIndex: 1 },
+  layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
+  endLine: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    height: 2,
+    backgroundColor: getPaletteTone('red').solid,
+  },
+  endBadge: {
+    position: 'absolute',
+    top: -8,
+    right: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 1.5,
+    borderRadius: RADII.pill,
+    backgroundColor: getPaletteTone('red').solid,
+  },
+}));

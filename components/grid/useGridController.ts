@@ -1,0 +1,128 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import clamp from 'lodash/clamp';
+import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
+
+import { useMeasuredSize } from '@/components/hooks/useMeasuredSize';
+import { useStableCallback } from '@/components/hooks/useStableCallback';
+import { useSetting } from '@/state/contexts';
+import { createSnapshot, type ReadonlySnapshot } from '@/state/snapshot';
+
+import {
+  computeGridLayout,
+  findGridTarget,
+  getFirstVisibleFrame,
+  type GridDimensions,
+  type GridLayout,
+  type GridTarget,
+} from './gridLayout';
+
+/** Rows kept visible around a frame that is scrolled to. */
+const CONTEXT_ROW_COUNT = 2;
+
+interface GridOptions extends Pick<GridDimensions, 'rowCount' | 'columnCount' | 'isGutterWide'> {
+  /** The height of whatever floats over the last rows. */
+  bottomInset: number;
+}
+
+/** The geometry and scroll position of a `Grid`. Every function has a constant identity. */
+export interface GridController {
+  layout: GridLayout;
+  bottomInset: number;
+  /** The height of the rows' viewport; 0 until it has been measured. */
+  viewportHeight: number;
+  scrollX: SharedValue<number>;
+  scrollY$: ReadonlySnapshot<number>;
+  listRef: RefObject<LegendListRef | null>;
+  handleViewportLayout: (event: LayoutChangeEvent) => void;
+  handleScroll: (offset: number) => void;
+  findTarget: (point: { x: number; y: number }) => GridTarget | null;
+  getTopFrame: () => number;
+  scrollToOffset: (offset: number) => void;
+  /** Puts `frame` near the top of the viewport. */
+  scrollToFrame: (frame: number) => void;
+  /** Scrolls as little as needed to show `frame`. */
+  revealFrame: (frame: number) => void;
+  /** Scrolls as little as needed to show a column. */
+  revealColumn: (columnIndex: number) => void;
+}
+
+export function useGridController({
+  rowCount,
+  columnCount,
+  isGutterWide,
+  bottomInset,
+}: GridOptions): GridController {
+  const rowHeight = useSetting('rowHeight');
+  const [{ width, height: viewportHeight }, handleViewportLayout] = useMeasuredSize({
+    width: useWindowDimensions().width,
+    height: 0,
+  });
+  const layout = useMemo(
+    () => computeGridLayout({ width, rowHeight, rowCount, columnCount, isGutterWide }),
+    [columnCount, isGutterWide, rowCount, rowHeight, width],
+  );
+  const listRef = useRef<LegendListRef>(null);
+  const scrollX = useSharedValue(0);
+  const [scrollY$] = useState(() => createSnapshot(0));
+  const uncoveredHeight = viewportHeight - bottomInset;
+
+  useEffect(() => {
+    if (scrollX.get() > layout.maxScrollX) scrollX.set(layout.maxScrollX);
+  }, [layout.maxScrollX, scrollX]);
+
+  const findTarget = useStableCallback((point: { x: number; y: number }) =>
+    findGridTarget(layout, point, { x: scrollX.get(), y: scrollY$.peek() }),
+  );
+
+  const getTopFrame = useStableCallback(() =>
+    clamp(getFirstVisibleFrame(scrollY$.peek(), rowHeight), 1, rowCount),
+  );
+
+  const scrollToOffset = useStableCallback((requestedOffset: number) => {
+    const offset = clamp(requestedOffset, 0, Math.max(rowCount * rowHeight - uncoveredHeight, 0));
+    if (offset !== scrollY$.peek())
+      void listRef.current?.scrollToOffset({ offset, animated: false });
+  });
+
+  const scrollToFrame = useStableCallback((frame: number) =>
+    scrollToOffset((frame - 1 - CONTEXT_ROW_COUNT) * rowHeight),
+  );
+
+  const revealFrame = useStableCallback((frame: number) => {
+    const margin = clamp((uncoveredHeight - rowHeight) / 2, 0, CONTEXT_ROW_COUNT * rowHeight);
+    const rowTop = (frame - 1) * rowHeight;
+    scrollToOffset(
+      clamp(scrollY$.peek(), rowTop + rowHeight + margin - uncoveredHeight, rowTop - margin),
+    );
+  });
+
+  const revealColumn = useStableCallback((columnIndex: number) => {
+    const columnLeft = columnIndex * layout.columnWidth;
+    const currentOffset = scrollX.get();
+    const offset = clamp(
+      currentOffset,
+      columnLeft + layout.columnWidth - layout.columnViewportWidth,
+      columnLeft,
+    );
+    if (offset !== currentOffset) scrollX.set(withTiming(offset));
+  });
+
+  return {
+    layout,
+    bottomInset,
+    viewportHeight,
+    scrollX,
+    scrollY$,
+    listRef,
+    handleViewportLayout,
+    handleScroll: scrollY$.set,
+    findTarget,
+    getTopFrame,
+    scrollToOffset,
+    scrollToFrame,
+    revealFrame,
+    revealColumn,
+  };
+}
