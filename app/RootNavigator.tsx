@@ -1,0 +1,42 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator, type StackNavigationOptions } from '@react-navigation/stack';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import { useTheme } from '@/components/themeContext';
+
+import type { RouteParams } from './navigation/routes';
+import { ProjectsScreen } from './projects/ProjectsScreen';
+import { RestoreScreen } from './restore/RestoreScreen';
+import { ScenesScreen } from './scenes/ScenesScreen';
+import { SheetScreen } from './sheet/SheetScreen';
+
+const Stack = createStackNavigator<RouteParams>();
+
+/** For screens with sideways drags of their own, which iOS's swipe-back would compete with. */
+const WITHOUT_SWIPE_BACK: StackNavigationOptions = { gestureEnabled: false };
+
+export function RootNavigator(): ReactElement {
+  const { colours, isDark } = useTheme();
+  const screenOptions: StackNavigationOptions = {
+    headerShown: false,
+    cardStyle: { flex: 1 },
+    animation: useReducedMotion() ? 'none' : undefined,
+  };
+  return (
+    <NavigationContainer
+      theme={{
+        ...DefaultTheme,
+        dark: isDark,
+        colors: { ...DefaultTheme.colors, background: colours.screen },
+      }}
+    >
+      <Stack.Navigator screenOptions={screenOptions}>
+        <Stack.Screen name="Projects" component={ProjectsScreen} />
+        <Stack.Screen name="Scenes" component={ScenesScreen} />
+        <Stack.Screen name="Sheet" component={SheetScreen} options={WITHOUT_SWIPE_BACK} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
