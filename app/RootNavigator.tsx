@@ -5,10 +5,13 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/themeContext';
 
+import { ExportScreen } from './export/ExportScreen';
 import type { RouteParams } from './navigation/routes';
 import { ProjectsScreen } from './projects/ProjectsScreen';
 import { RestoreScreen } from './restore/RestoreScreen';
 import { ScenesScreen } from './scenes/ScenesScreen';
+import { LicencesScreen } from './settings/LicencesScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
 import { SheetScreen } from './sheet/SheetScreen';
 
 const Stack = createStackNavigator<RouteParams>();
@@ -35,7 +38,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="Scenes" component={ScenesScreen} />
         <Stack.Screen name="Sheet" component={SheetScreen} options={WITHOUT_SWIPE_BACK} />
+        <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Licences" component={LicencesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -10,7 +10,11 @@ export type RouteParams = {
   Projects: undefined;
   Scenes: { projectId: string };
   Sheet: { sceneId: string; highlight?: SheetHighlight };
+  /** One scene of a project, a whole project, or, without parameters, a backup of every project. */
+  Export: { projectId: string; sceneId?: string } | undefined;
   Restore: undefined;
+  Settings: undefined;
+  Licences: undefined;
 };
 
 export type ScreenProps<Name extends keyof RouteParams> = StackScreenProps<RouteParams, Name>;

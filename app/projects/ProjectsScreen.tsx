@@ -7,6 +7,7 @@ import { Button } from '@/components/Button';
 import { FloatingBar, useFloatingBarInset } from '@/components/FloatingBar';
 import { FloatingButton } from '@/components/FloatingButton';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
+import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
 import { Screen } from '@/components/Screen';
 import { ScreenList } from '@/components/ScreenList';
@@ -50,6 +51,7 @@ export function ProjectsScreen({ navigation }: ScreenProps<'Projects'>): ReactEl
           icon="clock-rotate-left"
           onPress={() => navigation.navigate('Restore')}
         />
+        <IconButton label="Settings" icon="gear" onPress={() => navigation.navigate('Settings')} />
       </TitleBar>
       {projects.length === 0 ? (
         <StatusView

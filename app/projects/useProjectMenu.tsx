@@ -41,6 +41,11 @@ export function useProjectMenu(): (project: Project) => void {
         onSelect: () => overlayStore.openOverlay(<RenameProjectForm project={project} />),
       },
       {
+        label: 'Export',
+        icon: 'arrow-up-from-bracket',
+        onSelect: () => navigation.navigate('Export', { projectId: project.id }),
+      },
+      {
         label: 'Delete project',
         icon: 'trash',
         isDestructive: true,

@@ -1,3 +1,4 @@
+import { useAppNavigation } from '@/app/navigation/routes';
 import { ActionMenu, type MenuAction } from '@/components/overlays/ActionMenu';
 import { useConfirmation } from '@/components/overlays/ConfirmationDialog';
 import type { ChangeSet } from '@/domain/changeSet';
@@ -28,6 +29,7 @@ function describeContents(sheet: Sheet): string {
 
 /** Returns the function that opens a scene's menu. */
 export function useSceneMenu(): (scene: Scene) => void {
+  const navigation = useAppNavigation();
   const { libraryStore, overlayStore, toastStore } = useStores();
   const { editLibrary } = libraryStore;
   const requestConfirmation = useConfirmation();
@@ -96,6 +98,12 @@ export function useSceneMenu(): (scene: Scene) => void {
               onMove={moveByOffset}
             />,
           ),
+      },
+      {
+        label: 'Export',
+        icon: 'arrow-up-from-bracket',
+        onSelect: () =>
+          navigation.navigate('Export', { projectId: scene.projectId, sceneId: scene.id }),
       },
       {
         label: 'Delete scene',
