@@ -1,0 +1,40 @@
+import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
+
+import { PAPER_DIMENSIONS, type PaperDimensions } from '@/domain/export/exportFormats';
+import type { ProgressReporter } from '@/domain/progress';
+
+import type { PrintDocument } from './paginateSheets';
+
+/** A phone's web renderer holds every page of one call in memory. */
+const PAGES_PER_PRINT_CALL = 50;
+/** How many PDF objects are parsed or written between yields to the event loop. */
+const OBJECTS_PER_TICK = ParseSpeeds.Medium;
+
+/** Resolves with the bytes of a PDF file. */
+export type HtmlPrinter = (html: string, paper: PaperDimensions) => Promise<Uint8Array>;
+
+/** Prints `document` in parts and merges them into one file. */
+export async function printPdf(
+  { title, paperSize, pageCount, renderHtml }: PrintDocument,
+  printHtml: HtmlPrinter,
+  reportProgress: ProgressReporter,
+): Promise<Uint8Array> {
+  async function printPart(startIndex: number): Promise<Uint8Array> {
+    await reportProgress(startIndex, pageCount);
+    const html = renderHtml(startIndex, startIndex + PAGES_PER_PRINT_CALL);
+    return printHtml(html, PAPER_DIMENSIONS[paperSize]);
+  }
+
+  if (pageCount <= PAGES_PER_PRINT_CALL) return printPart(0);
+
+  const mergedPdf = await PDFDocument.create();
+  mergedPdf.setTitle(title);
+  for (let startIndex = 0; startIndex < pageCount; startIndex += PAGES_PER_PRINT_CALL) {
+    const bytes = await printPart(startIndex);
+    const part = await PDFDocument.load(bytes, { parseSpeed: OBJECTS_PER_TICK });
+    for (const page of await mergedPdf.copyPages(part, part.getPageIndices()))
+      mergedPdf.addPage(page);
+  }
+  await reportProgress(pageCount, pageCount);
+  return mergedPdf.save({ useObjectStreams: false, objectsPerTick: OBJECTS_PER_TICK });
+}
