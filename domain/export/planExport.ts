@@ -42,6 +42,11 @@ function listNameParts({ project, sheets, scope }: ExportRequest): string[] {
   return [project.name, ...(scope === 'scene' ? sheets.map(({ scene }) => scene.name) : [])];
 }
 
+function formatFileSize(byteCount: number): string {
+  const kilobyteCount = Math.ceil(byteCount / 1024);
+  return kilobyteCount < 1000 ? `${kilobyteCount} KB` : formatMegabytes(byteCount);
+}
+
 function planTextFile(file: FileDescriptor, text: LazyText, sizeCaption: string): ExportPlan {
   return {
     file,
@@ -127,7 +132,7 @@ async function planBackup(
   let byteCount = 0;
   await writeText(text, (bytes) => (byteCount += bytes.length), reportProgress);
   assertWithinLimit('backupBytes', byteCount);
-  return planTextFile(describeFile(nameParts, 'json'), text, formatMegabytes(byteCount));
+  return planTextFile(describeFile(nameParts, 'json'), text, formatFileSize(byteCount));
 }
 
 /** Plans the backup of every project. Rejects with `LimitError` if it would be too large. */

@@ -20,8 +20,10 @@ const LABEL_STYLE: TextStyle = {
   typeface: 'mono',
   minFontSize: 5.5,
   maxFontSize: 9,
-  maxLineCount: 1,
+  maxLineCount: 2,
 };
+/** A circle or an underline fits one line only. */
+const MARKED_LABEL_STYLE: TextStyle = { ...LABEL_STYLE, maxLineCount: 1 };
 /** The space between a key's label and each end of its outline. */
 const KEY_PADDING = 3;
 const WAVES_PER_ROW = 2;
@@ -63,7 +65,8 @@ export function layOutExposureCells(
     }
     const mark = isStart ? getDrawingMark(column, topExposure.label) : 'inbetween';
     const textWidth = width - CELL_PADDING - (mark === 'key' ? KEY_PADDING : 0);
-    const text = fitText(formatLabels(exposures, frame), textWidth, LABEL_STYLE);
+    const style = mark === 'inbetween' ? LABEL_STYLE : MARKED_LABEL_STYLE;
+    const text = fitText(formatLabels(exposures, frame), textWidth, style);
     cells.push({ rowIndex, rowCount: 1, exposures, topLabel: topExposure.label, mark, text });
   });
   return cells;

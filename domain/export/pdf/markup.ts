@@ -18,7 +18,7 @@ path, rect { fill: none; stroke: #000 }
 .centre { text-anchor: middle }
 .right { text-anchor: end }
 .light { stroke: #c4c4c4; stroke-width: 0.5 }
-.divider { stroke: #808080; stroke-width: 0.5 }
+.divider { stroke: #999; stroke-width: 0.5 }
 .medium { stroke-width: 0.6 }
 .heavy { stroke-width: 1.4; stroke-linecap: square }
 .hold { stroke-width: 1.1 }

@@ -5,15 +5,21 @@ import type { ProgressReporter } from '@/domain/progress';
 
 import type { PrintDocument } from './paginateSheets';
 
-/** A phone's web renderer holds every page of one call in memory. */
-const PAGES_PER_PRINT_CALL = 50;
+/** A phone's web renderer holds every page of one call in memory, and reports no progress. */
+const PAGES_PER_PRINT_CALL = 25;
 /** How many PDF objects are parsed or written between yields to the event loop. */
 const OBJECTS_PER_TICK = ParseSpeeds.Medium;
 
 /** Resolves with the bytes of a PDF file. */
 export type HtmlPrinter = (html: string, paper: PaperDimensions) => Promise<Uint8Array>;
 
-/** Prints `document` in parts and merges them into one file. */
+export class PrintError extends Error {
+  constructor(startIndex: number, cause: unknown) {
+    super(`printHtml failed for the part that starts at page index ${startIndex}`, { cause });
+  }
+}
+
+/** Prints the pages in parts and merges them into one file. */
 export async function printPdf(
   { title, paperSize, pageCount, renderHtml }: PrintDocument,
   printHtml: HtmlPrinter,
@@ -22,7 +28,9 @@ export async function printPdf(
   async function printPart(startIndex: number): Promise<Uint8Array> {
     await reportProgress(startIndex, pageCount);
     const html = renderHtml(startIndex, startIndex + PAGES_PER_PRINT_CALL);
-    return printHtml(html, PAPER_DIMENSIONS[paperSize]);
+    return printHtml(html, PAPER_DIMENSIONS[paperSize]).catch((error: unknown) => {
+      throw new PrintError(startIndex, error);
+    });
   }
 
   if (pageCount <= PAGES_PER_PRINT_CALL) return printPart(0);
