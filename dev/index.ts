@@ -8,8 +8,11 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import noop from 'lodash/noop';
 
+import { browserFileExporter } from './browserFileExporter';
 import { browserFilePicker } from './browserFilePicker';
+import { printHtmlToImages } from './browserPrinter';
 import { addEscapeKeyListener } from './escapeKey';
+import { IframePreview } from './IframePreview';
 import { emulateNativeTouchBehaviour } from './nativeTouchBehaviour';
 
 emulateNativeTouchBehaviour();
@@ -18,6 +21,9 @@ registerApp({
   openDatabase,
   settingsStorage: AsyncStorage,
   filePicker: browserFilePicker,
+  fileExporter: browserFileExporter,
+  printHtml: printHtmlToImages,
+  HtmlPreview: IframePreview,
   haptics: { playTick: noop, playLongPress: noop },
   screenReader: { announceMessage: noop, focusView: noop },
   addBackButtonListener: addEscapeKeyListener,

@@ -1,6 +1,10 @@
+import type { ComponentType } from 'react';
 import type { View } from 'react-native';
 
 import type { ReadableFile } from '@/domain/backup/readBackup';
+import type { FileDescriptor } from '@/domain/export/fileNames';
+import type { ByteWriter } from '@/domain/export/lazyText';
+import type { HtmlPrinter } from '@/domain/export/pdf/printPdf';
 import type { IdGenerator } from '@/domain/records';
 
 import type { SqlDriver } from './database/sqlDriver';
@@ -19,6 +23,25 @@ export interface PickedFile extends ReadableFile {
 export interface FilePicker {
   /** Resolves with null when the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
+}
+
+export interface OutputFile extends FileDescriptor {
+  writeContents: (writeBytes: ByteWriter) => Promise<void>;
+}
+
+/** If `writeContents` or a write fails, the call rejects, no file remains and no share sheet opens. */
+export interface FileExporter {
+  /** True where `saveFile` asks the user for a directory. */
+  hasDirectoryPicker: boolean;
+  isSharingAvailable: () => Promise<boolean>;
+  /** Resolves with true only if the file is known to have been saved. */
+  saveFile: (file: OutputFile) => Promise<boolean>;
+  /** Resolves in the same way whether the user shares or cancels. */
+  shareFile: (file: OutputFile) => Promise<void>;
+}
+
+export interface HtmlPreviewProps {
+  html: string;
 }
 
 /** Feedback is best effort: these functions never throw. */
@@ -45,6 +68,10 @@ export interface Services {
   openDatabase: () => Promise<SqlDriver>;
   settingsStorage: KeyValueStorage;
   filePicker: FilePicker;
+  fileExporter: FileExporter;
+  printHtml: HtmlPrinter;
+  /** Fills its parent with a static HTML document. */
+  HtmlPreview: ComponentType<HtmlPreviewProps>;
   haptics: Haptics;
   screenReader: ScreenReader;
   /** Routes Android's back button to `listener`, newest first. Returns the function that removes it. */

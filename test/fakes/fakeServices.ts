@@ -5,6 +5,7 @@ import { openRepository } from '@/services/database/repository';
 import { createId } from '@/test/builders';
 
 import { createFakeClock } from './fakeClock';
+import { createFakeExportServices } from './fakeExportServices';
 import { createMemoryDatabase } from './memoryDatabase';
 
 function createMemoryStorage() {
@@ -48,6 +49,7 @@ export async function createFakeServices(projects: readonly ProjectContents[] = 
     openDatabase: jest.fn(async () => database),
     settingsStorage: createMemoryStorage(),
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
+    ...createFakeExportServices(),
     haptics: { playTick: jest.fn(), playLongPress: jest.fn() },
     screenReader: { announceMessage: jest.fn(), focusView: jest.fn() },
     ...createFakeBackButton(),
