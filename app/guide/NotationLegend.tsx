@@ -34,13 +34,13 @@ const LEGEND_ENTRIES: readonly LegendEntry[] = [
   },
   {
     title: 'Key',
-    description: 'Circled each time it’s used',
+    description: 'Its label is circled',
     colourName: 'mauve',
     holds: [{ label: '1', startFrame: 1, length: 2, mark: 'key' }],
   },
   {
     title: 'Breakdown',
-    description: 'Underlined each time it’s used',
+    description: 'Its label is underlined',
     colourName: 'mauve',
     holds: [{ label: '5', startFrame: 1, length: 2, mark: 'breakdown' }],
   },
@@ -62,7 +62,7 @@ const LEGEND_ENTRIES: readonly LegendEntry[] = [
   },
   {
     title: 'Overlap',
-    description: 'Two drawings on one frame',
+    description: 'Drawings that share a frame',
     colourName: 'blue',
     holds: [
       { label: '3', startFrame: 1, length: 2 },
@@ -115,5 +115,5 @@ const styles = StyleSheet.create({
   entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fullWidthEntry: { width: '100%' },
   example: { borderRadius: RADII.exposure, overflow: 'hidden' },
-  texts: { flex: 1, paddingRight: SPACING.xs },
+  texts: { flex: 1, paddingRight: SPACING.sm },
 });
