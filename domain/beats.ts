@@ -4,7 +4,7 @@ import { assertWithinLimit, MAX_TEXT_LENGTHS } from './limits';
 import type { BeatGroup } from './records';
 import { truncateText } from './text';
 
-type BeatTiming = Pick<BeatGroup, 'bpm' | 'startFrame' | 'endFrame'>;
+export type BeatTiming = Pick<BeatGroup, 'bpm' | 'startFrame' | 'endFrame'>;
 
 const PLACEHOLDER_PATTERN = /\{(n|bar|beat)\}/g;
 

@@ -33,6 +33,18 @@ export function containsRange(outer: FrameRange, inner: FrameRange): boolean {
   return outer.startFrame <= inner.startFrame && inner.endFrame <= outer.endFrame;
 }
 
+export function overlapsRange(left: FrameRange, right: FrameRange): boolean {
+  return left.startFrame <= right.endFrame && right.startFrame <= left.endFrame;
+}
+
+/** Returns the smallest range that contains both ranges. */
+export function spanRanges(left: FrameRange, right: FrameRange): FrameRange {
+  return {
+    startFrame: Math.min(left.startFrame, right.startFrame),
+    endFrame: Math.max(left.endFrame, right.endFrame),
+  };
+}
+
 /** Returns the frames that both ranges cover. The ranges must share at least one frame. */
 export function intersectRanges(left: FrameRange, right: FrameRange): FrameRange {
   return {

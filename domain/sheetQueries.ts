@@ -1,7 +1,7 @@
 import sortBy from 'lodash/sortBy';
 import sortedIndexBy from 'lodash/sortedIndexBy';
 
-import { getEndFrame, getMarkerEndFrame } from './frameRange';
+import { type FrameRange, getEndFrame, getMarkerEndFrame } from './frameRange';
 import { createIntervalSearch } from './intervalSearch';
 import type { Exposure, Marker } from './records';
 import type { Sheet } from './sheet';
@@ -60,5 +60,11 @@ export function getLastUsedFrame(sheet: Sheet): number {
     sheet.scene.lengthFrames,
     markerSearch.getLastFrame(sheet.markers),
     ...Array.from(sheet.exposuresByColumnId.values(), getLastExposedFrame),
+  );
+}
+
+export function hasBeatInRange(markers: readonly Marker[], range: FrameRange): boolean {
+  return findMarkersInRange(markers, range).some(
+    ({ kind, frame }) => kind === 'beat' && frame >= range.startFrame,
   );
 }
