@@ -29,7 +29,7 @@ function setDrawingMark(column: Column, label: string, mark: DrawingMark): Recor
   });
 }
 
-function getHoldTarget(sheet: Sheet, input: HoldInput): OverwriteTarget {
+export function getHoldTarget(sheet: Sheet, input: HoldInput): OverwriteTarget {
   const { columnId, exposureId } = input;
   const editedExposure =
     exposureId === undefined

@@ -1,6 +1,11 @@
 export const REPEAT_MODES = ['loop', 'pingPong'] as const;
 export type RepeatMode = (typeof REPEAT_MODES)[number];
 
+export interface Repeat {
+  mode: RepeatMode;
+  endFrame: number;
+}
+
 /**
  * Returns which element of a pattern with `patternLength` elements is shown at `sequenceIndex`.
  *

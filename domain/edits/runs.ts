@@ -8,7 +8,7 @@ import type { Sheet } from '@/domain/sheet';
 import { assertEntryCapacity } from '@/domain/sheetLimits';
 
 import { findCollisions, overwriteExposures, type OverwriteTarget } from './overwriteExposures';
-import { getPatternIndex, type RepeatMode } from './repeatPattern';
+import { getPatternIndex, type Repeat } from './repeatPattern';
 
 export const RUN_STEPS = [1, 2, 3] as const;
 export type RunStep = (typeof RUN_STEPS)[number];
@@ -21,7 +21,7 @@ export interface RunInput {
   /** Frames per drawing. */
   step: RunStep;
   labelPrefix: string;
-  repeat?: { mode: RepeatMode; endFrame: number };
+  repeat?: Repeat;
 }
 
 export function getRunRange({ startFrame, drawingCount, step, repeat }: RunInput): FrameRange {

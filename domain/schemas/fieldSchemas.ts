@@ -46,7 +46,7 @@ function createEnumSchema<Value extends string>(
 }
 
 /** A number of frames. With `fps`, text in seconds+frames notation is accepted too. */
-function createFrameCountSchema(subject: string, fps?: number): NumberSchema<number> {
+export function createFrameCountSchema(subject: string, fps?: number): NumberSchema<number> {
   const typeMessage = fps
     ? 'Enter whole frames, or seconds+frames like 3+12.'
     : `${subject} must last a whole number of frames.`;
