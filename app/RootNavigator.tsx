@@ -5,8 +5,10 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/themeContext';
 
+import { DiagnosticsScreen } from './diagnostics/DiagnosticsScreen';
 import { ExportScreen } from './export/ExportScreen';
 import type { RouteParams } from './navigation/routes';
+import { PlayheadScreen } from './playhead/PlayheadScreen';
 import { ProjectsScreen } from './projects/ProjectsScreen';
 import { RestoreScreen } from './restore/RestoreScreen';
 import { ScenesScreen } from './scenes/ScenesScreen';
@@ -38,6 +40,8 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Projects" component={ProjectsScreen} />
         <Stack.Screen name="Scenes" component={ScenesScreen} />
         <Stack.Screen name="Sheet" component={SheetScreen} options={WITHOUT_SWIPE_BACK} />
+        <Stack.Screen name="Playhead" component={PlayheadScreen} options={WITHOUT_SWIPE_BACK} />
+        <Stack.Screen name="Diagnostics" component={DiagnosticsScreen} />
         <Stack.Screen name="Export" component={ExportScreen} />
         <Stack.Screen name="Restore" component={RestoreScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SIZES, SPACING } from '@/constants/tokens';
@@ -14,24 +15,22 @@ export const CONTENT_COLUMN_STYLE = {
   paddingHorizontal: SPACING.screen,
 } as const satisfies ViewStyle;
 
-/** Applies the top and side safe areas. Content scrolls under the bottom one, and pads for it. */
+/**
+ * Applies the top and side safe areas, and shrinks to stay above the keyboard. Content scrolls
+ * under the bottom safe area, and pads for it.
+ */
 export function Screen({ children }: PropsWithChildren): ReactElement {
   const { colours } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   return (
-    <View
-      style={[
-        styles.fill,
-        {
-          backgroundColor: colours.screen,
-          paddingTop: top,
-          paddingLeft: left,
-          paddingRight: right,
-        },
-      ]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.fill, { backgroundColor: colours.screen }]}
     >
-      <View style={styles.fill}>{children}</View>
-    </View>
+      <View style={[styles.fill, { marginTop: top, marginLeft: left, marginRight: right }]}>
+        {children}
+      </View>
+    </KeyboardAvoidingView>
   );
 }
 

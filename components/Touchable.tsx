@@ -7,16 +7,24 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-interface TouchableProps extends Omit<PressableProps, 'style'> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** Called without the press event, so that it can be a function with optional parameters. */
+  onPress: () => void;
   style?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a button role, and visible pressed and disabled states. */
-export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  disabled,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
       {...pressableProps}
     />

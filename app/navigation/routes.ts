@@ -10,6 +10,8 @@ export type RouteParams = {
   Projects: undefined;
   Scenes: { projectId: string };
   Sheet: { sceneId: string; highlight?: SheetHighlight };
+  Playhead: { sceneId: string };
+  Diagnostics: { sceneId: string };
   /** One scene of a project, a whole project, or, without parameters, a backup of every project. */
   Export: { projectId: string; sceneId?: string } | undefined;
   Restore: undefined;

@@ -32,7 +32,7 @@ export function FieldRow({ label, hint, error, children }: FieldRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 7 },
   texts: { flex: 1, minWidth: 68 },
   error: { paddingBottom: 10 },
 });

@@ -26,8 +26,8 @@ interface NumberFieldProps {
   /** Set for a length that also accepts seconds+frames. */
   fps?: number;
   autoFocus?: boolean;
-  /** Called with the field's text after a step, and when the input loses focus. */
-  onCommit?: (text: string) => void;
+  /** Called after a step, and when the input loses focus. */
+  onCommit?: () => void;
 }
 
 /** A row with an integer that can be typed or stepped. */
@@ -47,9 +47,7 @@ export function NumberField({
   function stepValue(step: number): void {
     const typedValue = fps ? parseFrameCount(value, fps) : parseInteger(value);
     const currentValue = Number.isNaN(typedValue) ? (defaultValue ?? 0) : typedValue;
-    const text = String(clamp(currentValue + step, bounds.min, bounds.max));
-    setValue(text);
-    onCommit?.(text);
+    setValue(String(clamp(currentValue + step, bounds.min, bounds.max)), onCommit);
   }
 
   return (
@@ -63,8 +61,9 @@ export function NumberField({
           keyboardType={fps ? KEYBOARD_WITH_PLUS : 'number-pad'}
           autoCorrect={false}
           autoFocus={autoFocus}
+          returnKeyType="done"
           selectTextOnFocus
-          onBlur={() => onCommit?.(value)}
+          onBlur={onCommit}
           style={[styles.input, { width: INPUT_WIDTH * fontScale }]}
         />
       </Stepper>

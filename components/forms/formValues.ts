@@ -6,7 +6,8 @@ interface FormField<Value> {
   value: Value;
   /** Defined once the field has been visited or the form submitted. */
   error: string | undefined;
-  setValue: (value: Value) => void;
+  /** `onValidated` runs once the form holds the new value. */
+  setValue: (value: Value, onValidated?: () => void) => void;
   markVisited: () => void;
 }
 
@@ -15,7 +16,7 @@ export function useFormField<Value = string>(name: string): FormField<Value> {
   return {
     value,
     error: touched ? error : undefined,
-    setValue: (nextValue) => void helpers.setValue(nextValue),
+    setValue: (nextValue, onValidated) => void helpers.setValue(nextValue).then(onValidated),
     // Leaving a field unchanged shows no error, which would shift the control being pressed.
     markVisited: () => {
       if (value !== initialValue) void helpers.setTouched(true);

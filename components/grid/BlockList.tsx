@@ -1,12 +1,11 @@
 import { LegendList } from '@legendapp/list/react-native';
-import range from 'lodash/range';
 import { memo, type ReactElement, useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { countFrames } from '@/domain/frameRange';
 
 import { GridBlock } from './GridBlock';
-import { getBlockRange, ROWS_PER_BLOCK } from './gridLayout';
+import { getBlockRange, listBlockEndFrames, ROWS_PER_BLOCK } from './gridLayout';
 import { RowOverlay } from './RowOverlay';
 import type { GridController } from './useGridController';
 
@@ -17,8 +16,8 @@ interface BlockListProps extends Pick<GridController, 'listRef' | 'bottomInset'>
   onMomentumChange: (hasMomentum: boolean) => void;
 }
 
-function renderBlock({ item: blockIndex }: { item: number }): ReactElement {
-  return <GridBlock blockIndex={blockIndex} />;
+function renderBlock({ item: endFrame }: { item: number }): ReactElement {
+  return <GridBlock endFrame={endFrame} />;
 }
 
 export const BlockList = memo(function BlockList({
@@ -30,18 +29,15 @@ export const BlockList = memo(function BlockList({
   onMomentumChange,
 }: BlockListProps): ReactElement {
   const { width, height } = useWindowDimensions();
-  const blockIndexes = useMemo(() => range(Math.ceil(rowCount / ROWS_PER_BLOCK)), [rowCount]);
+  const blockEndFrames = useMemo(() => listBlockEndFrames(rowCount), [rowCount]);
   return (
     <LegendList
       key={rowHeight}
       ref={listRef}
-      data={blockIndexes}
+      data={blockEndFrames}
       renderItem={renderBlock}
-      // The list caches sizes by key, so the key of the last block changes with its row count.
-      keyExtractor={(blockIndex) => String(getBlockRange(blockIndex, rowCount).endFrame)}
-      getFixedItemSize={(blockIndex) =>
-        countFrames(getBlockRange(blockIndex, rowCount)) * rowHeight
-      }
+      keyExtractor={String}
+      getFixedItemSize={(endFrame) => countFrames(getBlockRange(endFrame)) * rowHeight}
       estimatedItemSize={ROWS_PER_BLOCK * rowHeight}
       estimatedListSize={{ width, height }}
       drawDistance={ROWS_PER_BLOCK * rowHeight}

@@ -22,6 +22,12 @@ export function ColumnViewport({ children }: PropsWithChildren): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  viewport: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
-  content: { flex: 1 },
+  viewport: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
+  content: { flex: 1, pointerEvents: 'box-none' },
 });

@@ -11,7 +11,8 @@ import { DrawingLabel } from './DrawingLabel';
 /** The space between a span and each side of its column. */
 export const SPAN_INSET_X = 2.5;
 const SPAN_INSET_Y = 1;
-const HOLD_LINE_END_MARGIN = 7;
+/** The part of the last row that the hold line leaves clear. */
+const HOLD_LINE_END_RATIO = 0.25;
 const WAVE_WIDTH = 8;
 /** Divides every row height, so that the wave is continuous from block to block. */
 const WAVE_PERIOD = 8;
@@ -70,7 +71,7 @@ export const ExposureSpan = memo(function ExposureSpan({
   const topInset = hasStart ? SPAN_INSET_Y : 0;
   const spanHeight = height - topInset - (hasEnd ? SPAN_INSET_Y : 0);
   const lineTop = hasStart ? rowHeight - topInset : 0;
-  const lineHeight = spanHeight - lineTop - (hasEnd ? HOLD_LINE_END_MARGIN : 0);
+  const lineHeight = spanHeight - lineTop - (hasEnd ? rowHeight * HOLD_LINE_END_RATIO : 0);
   return (
     <View
       style={[

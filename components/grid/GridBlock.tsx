@@ -15,18 +15,12 @@ import { PastEndHatching } from './PastEndHatching';
 import { RulerRow } from './RulerRow';
 
 /** One item of the grid's list: up to `ROWS_PER_BLOCK` rows. */
-export const GridBlock = memo(function GridBlock({
-  blockIndex,
-}: {
-  blockIndex: number;
-}): ReactElement | null {
+export const GridBlock = memo(function GridBlock({ endFrame }: { endFrame: number }): ReactElement {
   const styles = useStyles();
   const { sheet, fps, layout, renderedColumns, rowActions, onRowAction } = useGridContext();
   const { rowHeight } = layout;
-  const range = getBlockRange(blockIndex, layout.rowCount);
+  const range = getBlockRange(endFrame);
   const rowCount = countFrames(range);
-  // The list still holds a block for one render after the sheet has become shorter.
-  if (rowCount < 1) return null;
   const pastEndRowCount = Math.min(range.endFrame - sheet.scene.lengthFrames, rowCount);
 
   return (

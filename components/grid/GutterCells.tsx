@@ -105,6 +105,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     right: GUTTER_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     gap: 3,
   },
 }));

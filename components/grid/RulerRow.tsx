@@ -33,7 +33,7 @@ export const RulerRow = memo(function RulerRow({
       role="group"
       aria-label={description}
       accessibilityActions={rowActions}
-      onAccessibilityAction={({ nativeEvent }) => onRowAction?.(nativeEvent.actionName, frame)}
+      onAccessibilityAction={({ nativeEvent }) => onRowAction?.(frame, nativeEvent.actionName)}
       style={[styles.row, styles[getLineWeight(frame, fps)]]}
     >
       <Text allowFontScaling={false} style={[styles.frameNumber, isSecondStart && styles.emphasis]}>

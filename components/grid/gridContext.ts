@@ -21,7 +21,7 @@ export interface GridContextValue {
   /** The columns in or near the viewport. The others are not rendered. */
   renderedColumns: readonly { column: Column; left: number }[];
   rowActions?: readonly RowAction[];
-  onRowAction?: (actionName: string, frame: number) => void;
+  onRowAction?: (frame: number, actionName: string) => void;
 }
 
 /** Blocks read the sheet from here, so that an edit does not re-render the list that holds them. */

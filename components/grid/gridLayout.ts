@@ -1,4 +1,5 @@
 import clamp from 'lodash/clamp';
+import range from 'lodash/range';
 
 import { countFrames, type FrameRange } from '@/domain/frameRange';
 
@@ -16,6 +17,8 @@ const GUTTER_WIDTH_RATIO = 0.244;
 const MIN_GUTTER_WIDTH = 78;
 const MAX_GUTTER_WIDTH = 180;
 const WIDE_GUTTER_WIDTH = 400;
+/** The right edge of the gutter, where a row with several markers shows `+n`. */
+const OVERFLOW_CHIP_AREA_WIDTH = 36;
 
 export interface GridDimensions {
   width: number;
@@ -43,7 +46,7 @@ export interface GridCell {
 export type GridTarget =
   | { area: 'ruler'; frame: number }
   | ({ area: 'cell' } & GridCell)
-  | { area: 'gutter'; frame: number };
+  | { area: 'gutter'; frame: number; isOverflowChipArea: boolean };
 
 export function computeGridLayout(dimensions: GridDimensions): GridLayout {
   const { width, rowCount, columnCount, isGutterWide } = dimensions;
@@ -73,22 +76,24 @@ export function computeGridLayout(dimensions: GridDimensions): GridLayout {
   };
 }
 
-export function getBlockRange(blockIndex: number, rowCount: number): FrameRange {
-  return {
-    startFrame: blockIndex * ROWS_PER_BLOCK + 1,
-    endFrame: Math.min((blockIndex + 1) * ROWS_PER_BLOCK, rowCount),
-  };
+/** Identifies each block by its last frame, which also determines its height. */
+export function listBlockEndFrames(rowCount: number): number[] {
+  return [...range(ROWS_PER_BLOCK, rowCount, ROWS_PER_BLOCK), rowCount];
 }
 
-/** Returns the position of the rows of `range`, relative to the top of `originFrame`. */
+export function getBlockRange(endFrame: number): FrameRange {
+  return { startFrame: endFrame - ((endFrame - 1) % ROWS_PER_BLOCK), endFrame };
+}
+
+/** Returns the position of the rows of `frameRange`, relative to the top of `originFrame`. */
 export function getRangeBounds(
-  range: FrameRange,
+  frameRange: FrameRange,
   rowHeight: number,
   originFrame = 1,
 ): { top: number; height: number } {
   return {
-    top: (range.startFrame - originFrame) * rowHeight,
-    height: countFrames(range) * rowHeight,
+    top: (frameRange.startFrame - originFrame) * rowHeight,
+    height: countFrames(frameRange) * rowHeight,
   };
 }
 
@@ -112,7 +117,13 @@ export function findGridTarget(
   if (frame < 1 || frame > layout.rowCount) return null;
   const viewportX = point.x - layout.rulerWidth;
   if (viewportX < 0) return { area: 'ruler', frame };
-  if (viewportX >= layout.columnViewportWidth) return { area: 'gutter', frame };
+  if (viewportX >= layout.columnViewportWidth) {
+    return {
+      area: 'gutter',
+      frame,
+      isOverflowChipArea: point.x >= layout.width - OVERFLOW_CHIP_AREA_WIDTH,
+    };
+  }
   const columnIndex = Math.floor((viewportX + scroll.x) / layout.columnWidth);
   return columnIndex < layout.columnCount ? { area: 'cell', frame, columnIndex } : null;
 }

@@ -42,8 +42,8 @@ export interface GridController {
   scrollToOffset: (offset: number) => void;
   /** Puts `frame` near the top of the viewport. */
   scrollToFrame: (frame: number) => void;
-  /** Scrolls as little as needed to show `frame`. */
-  revealFrame: (frame: number) => void;
+  /** Scrolls as little as needed to show `frame`, with rows of context on either side. */
+  revealFrame: (frame: number, contextRowCount?: number) => void;
   /** Scrolls as little as needed to show a column. */
   revealColumn: (columnIndex: number) => void;
 }
@@ -82,21 +82,25 @@ export function useGridController({
 
   const scrollToOffset = useStableCallback((requestedOffset: number) => {
     const offset = clamp(requestedOffset, 0, Math.max(rowCount * rowHeight - uncoveredHeight, 0));
-    if (offset !== scrollY$.peek())
-      void listRef.current?.scrollToOffset({ offset, animated: false });
+    if (offset === scrollY$.peek()) return;
+    // The scroll event arrives a frame later, too late for the labels at the top of the viewport.
+    scrollY$.set(offset);
+    void listRef.current?.scrollToOffset({ offset, animated: false });
   });
 
   const scrollToFrame = useStableCallback((frame: number) =>
     scrollToOffset((frame - 1 - CONTEXT_ROW_COUNT) * rowHeight),
   );
 
-  const revealFrame = useStableCallback((frame: number) => {
-    const margin = clamp((uncoveredHeight - rowHeight) / 2, 0, CONTEXT_ROW_COUNT * rowHeight);
-    const rowTop = (frame - 1) * rowHeight;
-    scrollToOffset(
-      clamp(scrollY$.peek(), rowTop + rowHeight + margin - uncoveredHeight, rowTop - margin),
-    );
-  });
+  const revealFrame = useStableCallback(
+    (frame: number, contextRowCount: number = CONTEXT_ROW_COUNT) => {
+      const margin = clamp((uncoveredHeight - rowHeight) / 2, 0, contextRowCount * rowHeight);
+      const rowTop = (frame - 1) * rowHeight;
+      scrollToOffset(
+        clamp(scrollY$.peek(), rowTop + rowHeight + margin - uncoveredHeight, rowTop - margin),
+      );
+    },
+  );
 
   const revealColumn = useStableCallback((columnIndex: number) => {
     const columnLeft = columnIndex * layout.columnWidth;

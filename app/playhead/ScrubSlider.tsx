@@ -1,0 +1,99 @@
+import { useValue } from '@legendapp/state/react';
+import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import { View } from 'react-native';
+import Animated, { type SharedValue } from 'react-native-reanimated';
+
+import { FrameScrubber } from '@/components/FrameScrubber';
+import { createStylesHook } from '@/components/themeContext';
+import { OVERVIEW_INSET } from '@/components/TimingOverview';
+import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
+import { computeOverview } from '@/domain/overview';
+import type { Sheet } from '@/domain/sheet';
+import type { Player } from '@/state/player';
+
+const THUMB_WIDTH = 8;
+const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+interface ThumbProps {
+  sharedFrame: SharedValue<number>;
+  lengthFrames: number;
+  laneWidth: number;
+}
+
+function Thumb({ sharedFrame, lengthFrames, laneWidth }: ThumbProps): ReactElement {
+  const styles = useStyles();
+  const positionStyle = useInterpolatedStyle(
+    sharedFrame,
+    'translateX',
+    [0.5, lengthFrames + 0.5],
+    [0, laneWidth],
+  );
+  return <Animated.View style={[styles.thumb, positionStyle]} />;
+}
+
+function AccessibleSlider({
+  player,
+  lengthFrames,
+  children,
+}: PropsWithChildren<{ player: Player; lengthFrames: number }>): ReactElement {
+  // The value is frozen during playback, or a screen reader would announce every frame.
+  const frame = useValue(() =>
+    player.isPlaying$.get() ? player.frame$.peek() : player.frame$.get(),
+  );
+  return (
+    <View
+      accessible
+      role="slider"
+      aria-label="Scrub"
+      aria-valuemin={1}
+      aria-valuemax={lengthFrames}
+      aria-valuenow={frame}
+      aria-valuetext={`Frame ${frame} of ${lengthFrames}`}
+      accessibilityActions={STEP_ACTIONS}
+      onAccessibilityAction={({ nativeEvent }) =>
+        player.seekToFrame(player.frame$.peek() + (nativeEvent.actionName === 'increment' ? 1 : -1))
+      }
+    >
+      {children}
+    </View>
+  );
+}
+
+export function ScrubSlider({
+  sheet,
+  player,
+  sharedFrame,
+}: {
+  sheet: Sheet;
+  player: Player;
+  sharedFrame: SharedValue<number>;
+}): ReactElement {
+  const { lengthFrames } = sheet.scene;
+  const overview = useMemo(() => computeOverview(sheet, lengthFrames), [lengthFrames, sheet]);
+  return (
+    <AccessibleSlider player={player} lengthFrames={lengthFrames}>
+      <FrameScrubber
+        overview={overview}
+        trackHeight={40}
+        onScrub={player.seekToFrame}
+        renderThumb={(laneWidth) => (
+          <Thumb sharedFrame={sharedFrame} lengthFrames={lengthFrames} laneWidth={laneWidth} />
+        )}
+      />
+    </AccessibleSlider>
+  );
+}
+
+const useStyles = createStylesHook(({ colours }) => ({
+  thumb: {
+    position: 'absolute',
+    top: -3,
+    bottom: -3,
+    left: OVERVIEW_INSET - THUMB_WIDTH / 2,
+    width: THUMB_WIDTH,
+    borderRadius: THUMB_WIDTH / 2,
+    borderWidth: 2,
+    borderColor: colours.card,
+    backgroundColor: colours.strongText,
+  },
+}));
