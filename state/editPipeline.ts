@@ -23,11 +23,11 @@ export interface EditPipeline {
   library$: ReadonlySnapshot<Library>;
   /** True while an edit is running. */
   isEditing$: ReadonlySnapshot<boolean>;
-  /** Runs a read between edits, so that it never sees part of one. */
-  enqueueRead: SerialQueue;
-  /** Runs `task` after all earlier tasks. If it throws, shows the error and resolves with null. */
-  enqueueEdit: <Result>(task: () => Promise<Result>) => Promise<Result | null>;
-  /** Commits `changeSet` with its timestamps and publishes it. Call only inside `enqueueEdit`. */
+  /** The queue of every edit and read, so that none of them sees part of another. */
+  enqueueTask: SerialQueue;
+  /** Runs `edit` inside a queued task. If it throws, shows the error and resolves with null. */
+  attemptEdit: <Result>(edit: () => Promise<Result>) => Promise<Result | null>;
+  /** Commits `changeSet` with its timestamps and publishes it. Call only inside `attemptEdit`. */
   commitAndPublish: (changeSet: ChangeSet, sheetCommit?: SheetCommit) => Promise<void>;
 }
 
@@ -39,20 +39,17 @@ export function createEditPipeline(
 ): EditPipeline {
   const library$ = createSnapshot(library);
   const isEditing$ = createSnapshot(false);
-  const enqueueTask = createSerialQueue();
 
-  function enqueueEdit<Result>(task: () => Promise<Result>): Promise<Result | null> {
-    return enqueueTask(async () => {
-      isEditing$.set(true);
-      try {
-        return await task();
-      } catch (error) {
-        toastStore.showError(describeEditError(error));
-        return null;
-      } finally {
-        isEditing$.set(false);
-      }
-    });
+  async function attemptEdit<Result>(edit: () => Promise<Result>): Promise<Result | null> {
+    isEditing$.set(true);
+    try {
+      return await edit();
+    } catch (error) {
+      toastStore.showError(describeEditError(error));
+      return null;
+    } finally {
+      isEditing$.set(false);
+    }
   }
 
   async function commitAndPublish(changeSet: ChangeSet, sheetCommit?: SheetCommit): Promise<void> {
@@ -72,5 +69,5 @@ export function createEditPipeline(
     });
   }
 
-  return { library$, isEditing$, enqueueRead: enqueueTask, enqueueEdit, commitAndPublish };
+  return { library$, isEditing$, enqueueTask: createSerialQueue(), attemptEdit, commitAndPublish };
 }

@@ -44,17 +44,19 @@ export function createLibraryStore(
     return openSheet?.scene === scene ? openSheet : readSheet(repository, scene);
   }
 
+  async function applyEdit(edit: LibraryEdit): Promise<ChangeSet> {
+    const timestamp = clock.getDate().toISOString();
+    const changeSet = await edit(library$.peek(), { createId, timestamp, getSheet });
+    if (countChangedRecords(changeSet) > 0) await pipeline.commitAndPublish(changeSet);
+    return changeSet;
+  }
+
   function editLibrary(edit: LibraryEdit): Promise<ChangeSet | null> {
-    return pipeline.enqueueEdit(async () => {
-      const timestamp = clock.getDate().toISOString();
-      const changeSet = await edit(library$.peek(), { createId, timestamp, getSheet });
-      if (countChangedRecords(changeSet) > 0) await pipeline.commitAndPublish(changeSet);
-      return changeSet;
-    });
+    return pipeline.enqueueTask(() => pipeline.attemptEdit(() => applyEdit(edit)));
   }
 
   function loadSheet(sceneId: string, signal?: AbortSignal): Promise<Sheet> {
-    return pipeline.enqueueRead(() => {
+    return pipeline.enqueueTask(() => {
       throwIfCancelled(signal);
       return getSheet(sceneId);
     });

@@ -1,6 +1,7 @@
 import { batch } from '@legendapp/state';
 
 import { type ChangeSet, countChangedRecords, invertChangeSet } from '@/domain/changeSet';
+import type { OverwriteTarget } from '@/domain/edits/overwriteExposures';
 import { EMPTY_HISTORY, type History, recordRedo, recordStep, recordUndo } from '@/domain/history';
 import { getRecordById, type IdGenerator } from '@/domain/records';
 import { applyChangeSet, type Sheet } from '@/domain/sheet';
@@ -12,24 +13,34 @@ import type { EditPipeline } from './editPipeline';
 import { createSnapshot, type ReadonlySnapshot } from './snapshot';
 import type { ToastStore } from './toastStore';
 
-/** Computes an edit from the sheet as it is when the edit's turn comes. */
-export type SheetEdit = (sheet: Sheet, createId: IdGenerator) => ChangeSet;
-
 /**
- * The open sheet and its undo history. Each edit function resolves with the history step that it
- * applied, or with null after showing why it failed. A failure changes nothing.
+ * Computes `edit` from the current sheet and commits it as one undo step. Resolves with that step,
+ * or with null after showing why it failed. `undoMessage` is shown in a toast that offers Undo.
  */
+export type EditApplier = (
+  edit: (sheet: Sheet, createId: IdGenerator) => ChangeSet,
+  undoMessage?: string,
+) => Promise<ChangeSet | null>;
+
+/** Resolves with true if the frames of `target` are free, or the user chooses Replace. */
+export type OverwriteConfirmer = (sheet: Sheet, target: OverwriteTarget) => Promise<boolean>;
+
+/** The open sheet and its undo history. Its functions take effect in the order of their calls. */
 export interface SheetStore {
   sheet$: ReadonlySnapshot<Sheet | null>;
   history$: ReadonlySnapshot<History>;
   /** Keeps the history if `sceneId` is already open. Rejects if the scene cannot be read. */
   openSheet: (sceneId: string) => Promise<void>;
-  /** Resolves with the open sheet once every edit that is already queued has finished. */
-  getSettledSheet: () => Promise<Sheet>;
-  /** With `undoMessage`, a successful edit shows that message in a toast that offers Undo. */
-  editSheet: (edit: SheetEdit, undoMessage?: string) => Promise<ChangeSet | null>;
-  undoEdit: () => Promise<ChangeSet | null>;
-  redoEdit: () => Promise<ChangeSet | null>;
+  editSheet: EditApplier;
+  /**
+   * Gives `command` the sheet to itself until it settles, so that it can ask the user something and
+   * then call `applyEdit` on the same sheet. Resolves with null if no sheet is open.
+   */
+  runCommand: <Result>(
+    command: (sheet: Sheet, applyEdit: EditApplier) => Result | Promise<Result>,
+  ) => Promise<Result | null>;
+  undoEdit: () => Promise<void>;
+  redoEdit: () => Promise<void>;
 }
 
 export function createSheetStore(
@@ -71,7 +82,7 @@ export function createSheetStore(
   }
 
   function openSheet(sceneId: string): Promise<void> {
-    return pipeline.enqueueRead(async () => {
+    return pipeline.enqueueTask(async () => {
       if (sheet$.peek()?.scene.id === sceneId) return;
       toastStore.dismissUndoToast();
       const scene = getRecordById(pipeline.library$.peek().scenes, sceneId);
@@ -79,12 +90,8 @@ export function createSheetStore(
     });
   }
 
-  function getSettledSheet(): Promise<Sheet> {
-    return pipeline.enqueueRead(() => Promise.resolve(getOpenSheet()));
-  }
-
-  function editSheet(edit: SheetEdit, undoMessage?: string): Promise<ChangeSet | null> {
-    return pipeline.enqueueEdit(async () => {
+  const applyEdit: EditApplier = (edit, undoMessage) =>
+    pipeline.attemptEdit(async () => {
       const sheet = getOpenSheet();
       const step = edit(sheet, createId);
       if (countChangedRecords(step) === 0) return step;
@@ -94,23 +101,35 @@ export function createSheetStore(
         toastStore.showToast({ message: undoMessage, onUndo: () => void undoEdit() });
       return step;
     });
-  }
 
-  function undoEdit(): Promise<ChangeSet | null> {
-    return pipeline.enqueueEdit(async () => {
+  function undoEdit(): Promise<void> {
+    return pipeline.enqueueTask(async () => {
       const step = history$.peek().undoStack.at(-1);
-      if (step) await commitStep(invertChangeSet(step), recordUndo(history$.peek()));
-      return step ?? null;
+      if (step)
+        await pipeline.attemptEdit(() =>
+          commitStep(invertChangeSet(step), recordUndo(history$.peek())),
+        );
     });
   }
 
-  function redoEdit(): Promise<ChangeSet | null> {
-    return pipeline.enqueueEdit(async () => {
+  function redoEdit(): Promise<void> {
+    return pipeline.enqueueTask(async () => {
       const step = history$.peek().redoStack.at(-1);
-      if (step) await commitStep(step, recordRedo(history$.peek()));
-      return step ?? null;
+      if (step) await pipeline.attemptEdit(() => commitStep(step, recordRedo(history$.peek())));
     });
   }
 
-  return { sheet$, history$, openSheet, getSettledSheet, editSheet, undoEdit, redoEdit };
+  return {
+    sheet$,
+    history$,
+    openSheet,
+    editSheet: (edit, undoMessage) => pipeline.enqueueTask(() => applyEdit(edit, undoMessage)),
+    runCommand: (command) =>
+      pipeline.enqueueTask(async () => {
+        const sheet = sheet$.peek();
+        return sheet && command(sheet, applyEdit);
+      }),
+    undoEdit,
+    redoEdit,
+  };
 }

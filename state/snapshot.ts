@@ -8,7 +8,7 @@ export interface ReadonlySnapshot<T> {
   onChange: (listener: (value: T) => void) => () => void;
 }
 
-interface Snapshot<T> extends ReadonlySnapshot<T> {
+export interface Snapshot<T> extends ReadonlySnapshot<T> {
   set: (value: T) => void;
 }
 

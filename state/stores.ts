@@ -1,3 +1,4 @@
+import type { Segment } from '@/domain/selection';
 import { readLibrary } from '@/services/database/queries';
 import { openRepository } from '@/services/database/repository';
 import type { Services } from '@/services/services';
@@ -7,6 +8,7 @@ import { createLibraryStore, type LibraryStore } from './libraryStore';
 import { createOverlayStore, type OverlayStore } from './overlayStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSheetStore, type SheetStore } from './sheetStore';
+import { createSnapshot, type Snapshot } from './snapshot';
 import { createToastStore, type ToastStore } from './toastStore';
 
 export interface Stores {
@@ -15,6 +17,8 @@ export interface Stores {
   settingsStore: SettingsStore;
   overlayStore: OverlayStore;
   toastStore: ToastStore;
+  /** Copied timing, which can be pasted into any column or scene. */
+  clipboard$: Snapshot<readonly Segment[]>;
 }
 
 /** Opens the database and loads what the first screen needs. Rejects if the database is unusable. */
@@ -38,5 +42,6 @@ export async function createStores(services: Services): Promise<Stores> {
     settingsStore,
     overlayStore: createOverlayStore(),
     toastStore,
+    clipboard$: createSnapshot<readonly Segment[]>([]),
   };
 }

@@ -1,21 +1,37 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { useValue } from '@legendapp/state/react';
+import { type ReactElement, useEffect, useReducer } from 'react';
 
 import type { SheetHighlight } from '@/app/navigation/routes';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
+import { DockLayout } from '@/components/DockedPanel';
 import { useFloatingBarInset } from '@/components/FloatingBar';
 import { Grid } from '@/components/grid/Grid';
-import type { GridTarget } from '@/components/grid/gridLayout';
 import { useGridController } from '@/components/grid/useGridController';
-import { useStableCallback } from '@/components/hooks/useStableCallback';
-import { getRecordById } from '@/domain/records';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
+import { countDiagnostics } from '@/domain/diagnostics';
 import { getLastUsedFrame } from '@/domain/sheetQueries';
+import { useStores } from '@/state/contexts';
 
 import { useRevealNewColumn } from './columns/useRevealNewColumn';
 import { EmptySheetPrompt } from './EmptySheetPrompt';
+import { KeypadCursor } from './keypad/KeypadCursor';
+import { KeypadPanel } from './keypad/KeypadPanel';
 import { RangeHighlight } from './RangeHighlight';
+import { SelectionHandles } from './selection/SelectionHandles';
+import { SelectionOutline } from './selection/SelectionOutline';
+import { SelectionPanel } from './selection/SelectionPanel';
+import { useSelectionDrag } from './selection/useSelectionDrag';
+import { SheetHint } from './SheetHint';
 import { SheetOverview } from './SheetOverview';
 import { SheetTitleBar } from './SheetTitleBar';
+import { SheetToolbar } from './SheetToolbar';
+import { useGridTaps } from './useGridTaps';
+import { useLongPressGestures } from './useLongPressGestures';
 import { useSheetOverlays } from './useSheetOverlays';
+import { useSheetTools } from './useSheetTools';
+
+/** The space between the last row and a docked panel, in which toasts appear. */
+const PANEL_INSET = 60;
 
 export function SheetEditor({
   sheet,
@@ -23,29 +39,44 @@ export function SheetEditor({
   highlight,
 }: OpenSheet & { highlight?: SheetHighlight }): ReactElement {
   const { scene, columns } = sheet;
-  const [isGutterWide, setIsGutterWide] = useState(false);
+  const { toastStore } = useStores();
+  const { isShort } = useScreenShape();
+  const toolbarInset = useFloatingBarInset();
+  const tools = useSheetTools();
+  const { activeTool, keypadTool, selectionTool } = tools;
+  const [isGutterWide, toggleGutterWidth] = useReducer((isWide: boolean) => !isWide, false);
+
+  // The keypad's cursor can be one row past the last used frame.
+  const rowCount = useValue(() =>
+    Math.max(getLastUsedFrame(sheet), keypadTool.keypad$.get()?.frame ?? 0),
+  );
   const grid = useGridController({
-    rowCount: getLastUsedFrame(sheet),
+    rowCount,
     columnCount: columns.length,
     isGutterWide,
-    bottomInset: useFloatingBarInset(),
+    bottomInset: activeTool ? PANEL_INSET : toolbarInset,
   });
-  const overlays = useSheetOverlays({ sheet, project }, grid);
+  const overlays = useSheetOverlays({ sheet, project }, grid, tools);
+  const drag = useSelectionDrag(selectionTool, grid);
+  const tapProps = useGridTaps(sheet, tools, overlays, toggleGutterWidth);
+  const longPressGestures = useLongPressGestures({
+    columns,
+    grid,
+    tools,
+    drag,
+    onLongPressGutter: overlays.openNewMarkerForm,
+  });
   useRevealNewColumn(columns, grid.revealColumn);
+  useEffect(() => toastStore.dismissUndoToast, [toastStore]);
 
-  const rowActions = useMemo(
-    () => columns.map(({ id, name }) => ({ name: id, label: `Edit ${name}` })),
-    [columns],
+  const hasColumns = columns.length > 0;
+  const rowOverlay = (
+    <>
+      {highlight && <RangeHighlight highlight={highlight} grid={grid} />}
+      {activeTool === 'keypad' && <KeypadCursor tool={keypadTool} grid={grid} />}
+      {activeTool === 'selection' && <SelectionOutline tool={selectionTool} />}
+    </>
   );
-  const handleRowAction = useStableCallback((columnId: string, frame: number) =>
-    overlays.openExposureForm(getRecordById(columns, columnId), frame),
-  );
-
-  function handleTap(target: GridTarget): void {
-    const column = target.area === 'cell' && columns[target.columnIndex];
-    if (column) overlays.openExposureForm(column, target.frame);
-    else if (target.area === 'gutter') setIsGutterWide(!isGutterWide);
-  }
 
   return (
     <>
@@ -55,22 +86,40 @@ export function SheetEditor({
         fps={project.fps}
         onPressMore={overlays.openSheetMenu}
       />
-      {columns.length > 0 && <SheetOverview sheet={sheet} grid={grid} />}
-      <Grid
-        sheet={sheet}
-        fps={project.fps}
-        controller={grid}
-        onTap={handleTap}
-        onAddColumn={overlays.openNewColumnForm}
-        onPressColumn={overlays.openColumnMenu}
-        rowActions={rowActions}
-        onRowAction={handleRowAction}
-        rowOverlay={highlight && <RangeHighlight highlight={highlight} grid={grid} />}
-      >
-        {columns.length === 0 && (
-          <EmptySheetPrompt grid={grid} onAddColumn={overlays.openNewColumnForm} />
+      {hasColumns && !(isShort && activeTool) && <SheetOverview sheet={sheet} grid={grid} />}
+      <DockLayout>
+        <Grid
+          sheet={sheet}
+          fps={project.fps}
+          controller={grid}
+          {...tapProps}
+          extraGestures={longPressGestures}
+          onAddColumn={overlays.openNewColumnForm}
+          onPressColumn={overlays.openColumnMenu}
+          onAddMarker={overlays.openNewMarkerForm}
+          rowOverlay={rowOverlay}
+        >
+          {!hasColumns && <EmptySheetPrompt grid={grid} onAddColumn={overlays.openNewColumnForm} />}
+          {activeTool === 'selection' && (
+            <SelectionHandles tool={selectionTool} grid={grid} drag={drag} />
+          )}
+        </Grid>
+        {activeTool === 'keypad' && <KeypadPanel sheet={sheet} tool={keypadTool} />}
+        {activeTool === 'selection' && (
+          <SelectionPanel sheet={sheet} fps={project.fps} tool={selectionTool} />
         )}
-      </Grid>
+      </DockLayout>
+      {!activeTool && hasColumns && <SheetHint />}
+      {!activeTool && (
+        <SheetToolbar
+          projectId={project.id}
+          sceneId={scene.id}
+          diagnosticCount={countDiagnostics(sheet, project)}
+          hasColumns={hasColumns}
+          onOpenBeats={overlays.openBeatForm}
+          onOpenKeypad={keypadTool.openKeypad}
+        />
+      )}
     </>
   );
 }

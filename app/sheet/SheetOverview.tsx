@@ -1,9 +1,10 @@
-import { type ReactElement, useEffect, useMemo } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
-import Animated, { useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { FrameScrubber } from '@/components/FrameScrubber';
 import type { GridController } from '@/components/grid/useGridController';
+import { useSharedSnapshot } from '@/components/hooks/useSharedSnapshot';
 import { createStylesHook } from '@/components/themeContext';
 import { OVERVIEW_INSET } from '@/components/TimingOverview';
 import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
@@ -25,8 +26,7 @@ function ViewportOutline({
 }): ReactElement {
   const styles = useStyles();
   const { layout, scrollY$ } = grid;
-  const scrollY = useSharedValue(scrollY$.peek());
-  useEffect(() => scrollY$.onChange((offset) => scrollY.set(offset)), [scrollY, scrollY$]);
+  const scrollY = useSharedSnapshot(scrollY$);
 
   const contentHeight = layout.rowCount * layout.rowHeight;
   const visibleHeight = Math.min(grid.viewportHeight - grid.bottomInset, contentHeight);

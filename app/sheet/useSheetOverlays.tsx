@@ -1,3 +1,4 @@
+import { SheetGuide } from '@/app/guide/SheetGuide';
 import { useAppNavigation } from '@/app/navigation/routes';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
 import { SceneForm } from '@/app/scenes/SceneForms';
@@ -5,14 +6,21 @@ import type { GridController } from '@/components/grid/useGridController';
 import { useStableCallback } from '@/components/hooks/useStableCallback';
 import { ActionMenu, type MenuAction } from '@/components/overlays/ActionMenu';
 import { updateScene } from '@/domain/edits/scenes';
-import type { FrameRange } from '@/domain/frameRange';
-import type { Column } from '@/domain/records';
+import { type FrameRange, getMarkerRange } from '@/domain/frameRange';
+import type { Column, Marker } from '@/domain/records';
+import { getColumnExposures } from '@/domain/sheet';
+import { findMarkersStartingAtFrame, getLastExposedFrame } from '@/domain/sheetQueries';
 import { useStores } from '@/state/contexts';
 
+import { BeatForm } from './beats/BeatForm';
 import { ColumnForm } from './columns/ColumnForm';
 import { ColumnMenu } from './columns/ColumnMenu';
 import { ExposureForm } from './exposures/ExposureForm';
+import { FrameEditForm } from './FrameEditForm';
 import { GoToFrameForm } from './GoToFrameForm';
+import { MarkerForm } from './markers/MarkerForm';
+import { MarkerList } from './markers/MarkerList';
+import type { SheetTools } from './useSheetTools';
 
 /** Opens the Sheet's forms and menus. Every function has a constant identity. */
 export interface SheetOverlays {
@@ -20,11 +28,18 @@ export interface SheetOverlays {
   openNewColumnForm: () => void;
   openColumnMenu: (column: Column) => void;
   openExposureForm: (column: Column, frame: number) => void;
+  openFrameEditForm: (frame: number) => void;
+  /** `frame` defaults to the first visible row. */
+  openNewMarkerForm: (frame?: number) => void;
+  openMarkerForm: (marker: Marker) => void;
+  openFrameMarkerList: (frame: number) => void;
+  openBeatForm: () => void;
 }
 
 export function useSheetOverlays(
   { sheet, project: { fps } }: OpenSheet,
   grid: GridController,
+  tools: SheetTools,
 ): SheetOverlays {
   const navigation = useAppNavigation();
   const { sheetStore, overlayStore } = useStores();
@@ -32,6 +47,11 @@ export function useSheetOverlays(
 
   function highlightRange(range: FrameRange): void {
     navigation.setParams({ highlight: { ...range, columnId: null } });
+  }
+
+  function selectWholeColumn({ id }: Column): void {
+    const exposures = getColumnExposures(sheet, id);
+    tools.startSelection(id, exposures[0]?.startFrame ?? 1, getLastExposedFrame(exposures));
   }
 
   const menuActions: MenuAction[] = [
@@ -59,7 +79,28 @@ export function useSheetOverlays(
           />,
         ),
     },
+    {
+      label: 'Markers',
+      icon: 'location-dot',
+      onSelect: () =>
+        openOverlay(
+          <MarkerList
+            title="Markers"
+            markers={sheet.markers}
+            onSelect={(marker) => highlightRange(getMarkerRange(marker))}
+          />,
+        ),
+    },
+    {
+      label: 'How to use the sheet',
+      icon: 'book-open',
+      onSelect: () => openOverlay(<SheetGuide />),
+    },
   ];
+
+  const openMarkerForm = useStableCallback((marker: Marker) =>
+    openOverlay(<MarkerForm frame={marker.frame} fps={fps} marker={marker} />),
+  );
 
   return {
     openSheetMenu: useStableCallback(() =>
@@ -67,10 +108,29 @@ export function useSheetOverlays(
     ),
     openNewColumnForm: useStableCallback(() => openOverlay(<ColumnForm columns={sheet.columns} />)),
     openColumnMenu: useStableCallback((column) =>
-      openOverlay(<ColumnMenu sheet={sheet} column={column} />),
+      openOverlay(
+        <ColumnMenu sheet={sheet} column={column} onSelectAll={() => selectWholeColumn(column)} />,
+      ),
     ),
     openExposureForm: useStableCallback((column, frame) =>
       openOverlay(<ExposureForm sheet={sheet} fps={fps} column={column} frame={frame} />),
     ),
+    openFrameEditForm: useStableCallback((frame) =>
+      openOverlay(<FrameEditForm sheet={sheet} fps={fps} frame={frame} />),
+    ),
+    openNewMarkerForm: useStableCallback((frame = grid.getTopFrame()) =>
+      openOverlay(<MarkerForm frame={frame} fps={fps} />),
+    ),
+    openMarkerForm,
+    openFrameMarkerList: useStableCallback((frame) =>
+      openOverlay(
+        <MarkerList
+          title={`Markers on frame ${frame}`}
+          markers={findMarkersStartingAtFrame(sheet.markers, frame)}
+          onSelect={openMarkerForm}
+        />,
+      ),
+    ),
+    openBeatForm: useStableCallback(() => openOverlay(<BeatForm fps={fps} />)),
   };
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ActionMenu, type MenuAction } from '@/components/overlays/ActionMenu';
 import { useConfirmation } from '@/components/overlays/ConfirmationDialog';
 import { deleteColumn, duplicateColumn, moveColumn } from '@/domain/edits/columns';
+import { fillGaps, findColumnGaps } from '@/domain/edits/fillGaps';
 import type { Column } from '@/domain/records';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 import { formatCount } from '@/domain/text';
@@ -10,13 +11,17 @@ import { useStores } from '@/state/contexts';
 
 import { ColumnForm } from './ColumnForm';
 
+interface ColumnMenuProps {
+  sheet: Sheet;
+  column: Column;
+  onSelectAll: () => void;
+}
+
 export function ColumnMenu({
   sheet: shownSheet,
   column,
-}: {
-  sheet: Sheet;
-  column: Column;
-}): ReactElement {
+  onSelectAll,
+}: ColumnMenuProps): ReactElement {
   const { sheetStore, overlayStore } = useStores();
   const { editSheet } = sheetStore;
   const requestConfirmation = useConfirmation();
@@ -63,6 +68,22 @@ export function ColumnMenu({
           (sheet, createId) => duplicateColumn(sheet, column.id, createId),
           `Duplicated ${column.name}`,
         ),
+    },
+    {
+      label: 'Fill gaps',
+      icon: 'fill-drip',
+      isDisabled: findColumnGaps(shownSheet, column.id).length === 0,
+      onSelect: () =>
+        editSheet(
+          (sheet) => fillGaps(findColumnGaps(sheet, column.id)),
+          `Filled the gaps in ${column.name}`,
+        ),
+    },
+    {
+      label: 'Select all drawings',
+      icon: 'object-group',
+      isDisabled: exposureCount === 0,
+      onSelect: onSelectAll,
     },
     { label: 'Delete column', icon: 'trash', isDestructive: true, onSelect: confirmAndDelete },
   ];

@@ -5,7 +5,7 @@ import { FormBottomSheet } from '@/components/forms/FormBottomSheet';
 import { castIfValid } from '@/components/forms/formValues';
 import { SegmentedField } from '@/components/forms/SegmentedField';
 import type { ChangeSet } from '@/domain/changeSet';
-import { deleteExposure, saveHold } from '@/domain/edits/holds';
+import { deleteExposure, getHoldTarget, saveHold } from '@/domain/edits/holds';
 import { getRunRange, getRunTarget, saveRun } from '@/domain/edits/runs';
 import { getFrameRange } from '@/domain/frameRange';
 import type { Column } from '@/domain/records';
@@ -52,18 +52,18 @@ export function ExposureForm({
   const sceneLengthFrames = shownSheet.scene.lengthFrames;
   const schema = createExposureFormSchema(fps, sceneLengthFrames);
 
-  async function saveExposures(input: ExposureFormInput): Promise<ChangeSet | null> {
-    if (input.mode === 'hold') {
-      if (!(await confirmOverwrite({ columnId, range: getFrameRange(input), editedExposure })))
-        return null;
-      return sheetStore.editSheet((sheet, createId) =>
-        saveHold(sheet, { ...input, columnId, exposureId: editedExposure?.id }, createId),
-      );
-    }
-    const run = buildRunInput(input, columnId);
-    if (!(await confirmOverwrite(getRunTarget(run)))) return null;
-    if (run.step !== runStep) settingsStore.updateSettings({ runStep: run.step });
-    return sheetStore.editSheet((sheet, createId) => saveRun(sheet, run, createId));
+  function saveExposures(input: ExposureFormInput): Promise<ChangeSet | null> {
+    return sheetStore.runCommand(async (sheet, applyEdit) => {
+      if (input.mode === 'hold') {
+        const hold = { ...input, columnId, exposureId: editedExposure?.id };
+        if (!(await confirmOverwrite(sheet, getHoldTarget(sheet, hold)))) return null;
+        return applyEdit((_sheet, createId) => saveHold(sheet, hold, createId));
+      }
+      const run = buildRunInput(input, columnId);
+      if (!(await confirmOverwrite(sheet, getRunTarget(run)))) return null;
+      if (run.step !== runStep) settingsStore.updateSettings({ runStep: run.step });
+      return applyEdit((_sheet, createId) => saveRun(sheet, run, createId));
+    });
   }
 
   function renderHold(input: ExposureFormInput | null): ReactElement {

@@ -2,11 +2,11 @@ import upperFirst from 'lodash/upperFirst';
 import { useCallback } from 'react';
 
 import { useConfirmation } from '@/components/overlays/ConfirmationDialog';
-import { findCollisions, type OverwriteTarget } from '@/domain/edits/overwriteExposures';
+import { findCollisions } from '@/domain/edits/overwriteExposures';
 import { countFrames, type FrameRange } from '@/domain/frameRange';
 import { type Exposure, getRecordById } from '@/domain/records';
 import { formatCount, formatFrameRange, formatInteger, formatList } from '@/domain/text';
-import { useStores } from '@/state/contexts';
+import type { OverwriteConfirmer } from '@/state/sheetStore';
 
 const MAX_LISTED_LABEL_COUNT = 5;
 
@@ -23,13 +23,10 @@ function describeCollisions(
   return `${upperFirst(formatFrameRange(range))} of ${columnName} already ${verb} ${noun} ${formatList(labels, 'and')}.`;
 }
 
-/** Returns a function that resolves with true if `target` is free, or the user chooses Replace. */
-export function useOverwriteConfirmation(): (target: OverwriteTarget) => Promise<boolean> {
-  const { sheetStore } = useStores();
+export function useOverwriteConfirmation(): OverwriteConfirmer {
   const requestConfirmation = useConfirmation();
   return useCallback(
-    async (target) => {
-      const sheet = await sheetStore.getSettledSheet();
+    async (sheet, target) => {
       const collisions = findCollisions(sheet, target);
       if (collisions.length === 0) return true;
       return requestConfirmation({
@@ -42,6 +39,6 @@ export function useOverwriteConfirmation(): (target: OverwriteTarget) => Promise
         confirmLabel: 'Replace',
       });
     },
-    [requestConfirmation, sheetStore],
+    [requestConfirmation],
   );
 }

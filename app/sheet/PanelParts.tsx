@@ -1,0 +1,117 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { type ButtonVariant, getButtonColours } from '@/components/buttonColours';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
+import { useTheme } from '@/components/themeContext';
+import { Touchable } from '@/components/Touchable';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
+
+interface PanelHeaderProps extends PropsWithChildren {
+  columnName: string;
+  /** Follows the column's name, and is never cut off. */
+  position: string;
+  /** Without one, `position` takes the second line. */
+  subtitle?: string;
+  onDone: () => void;
+}
+
+export function PanelHeader({
+  columnName,
+  position,
+  subtitle,
+  onDone,
+  children,
+}: PanelHeaderProps): ReactElement {
+  return (
+    <View style={styles.header}>
+      <View
+        accessible
+        role="heading"
+        aria-label={`${columnName} · ${position}`}
+        style={styles.titles}
+      >
+        <View style={styles.titleLine}>
+          <AppText
+            variant="button"
+            numberOfLines={1}
+            allowFontScaling={false}
+            style={styles.columnName}
+          >
+            {columnName}
+          </AppText>
+          {subtitle !== undefined && (
+            <AppText
+              variant="button"
+              numberOfLines={1}
+              allowFontScaling={false}
+              style={styles.position}
+            >{`\u00a0· ${position}`}</AppText>
+          )}
+        </View>
+        <AppText variant="secondary" numberOfLines={1}>
+          {subtitle ?? position}
+        </AppText>
+      </View>
+      {children}
+      <Button label="Done" variant="secondary" onPress={onDone} style={styles.doneButton} />
+    </View>
+  );
+}
+
+export function KeyRow({ children }: PropsWithChildren): ReactElement {
+  return <View style={styles.keyRow}>{children}</View>;
+}
+
+interface PanelKeyProps extends PropsWithChildren {
+  /** The accessible name. */
+  label: string;
+  hint?: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  isTall?: boolean;
+  isDisabled?: boolean;
+}
+
+export function PanelKey({
+  label,
+  hint,
+  onPress,
+  variant = 'secondary',
+  isTall = false,
+  isDisabled,
+  children,
+}: PanelKeyProps): ReactElement {
+  const { backgroundColor } = getButtonColours(useTheme(), variant);
+  const height = (useScreenShape().isShort ? 38 : 46) + (isTall ? 10 : 0);
+  return (
+    <Touchable
+      aria-label={label}
+      accessibilityHint={hint}
+      onPress={onPress}
+      disabled={isDisabled}
+      style={[styles.key, { height, backgroundColor }]}
+    >
+      {children}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titles: { flex: 1, paddingLeft: SPACING.xs },
+  titleLine: { flexDirection: 'row', overflow: 'hidden' },
+  columnName: { flexShrink: 1 },
+  position: { flexShrink: 0 },
+  doneButton: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
+  keyRow: { flexDirection: 'row', gap: 5 },
+  key: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 3,
+    borderRadius: RADII.control,
+  },
+});
