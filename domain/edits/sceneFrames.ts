@@ -1,4 +1,5 @@
 import { type ChangeSet, type RecordChanges, updateRecord } from '@/domain/changeSet';
+import { getMarkerEndFrame } from '@/domain/frameRange';
 import { assertWithinLimit } from '@/domain/limits';
 import type { Exposure, Marker, MarkerKind } from '@/domain/records';
 import { listExposures, type Sheet } from '@/domain/sheet';
@@ -37,9 +38,12 @@ function remapMarker(marker: Marker, mapBoundary: BoundaryMapper): Marker {
   // Generated beats follow the music, which does not move.
   if (marker.beatGroupId !== null) return marker;
   const frame = mapBoundary(marker.frame);
+  const lastFrame = getMarkerEndFrame(marker);
+  // Unlike an exposure, a marker does not extend over frames that are inserted after its last.
+  const endBoundary = Math.min(mapBoundary(lastFrame + 1), mapBoundary(lastFrame) + 1);
   const length = RECORDED_MARKER_KINDS.includes(marker.kind)
     ? marker.length
-    : Math.max(mapBoundary(marker.frame + marker.length) - frame, 1);
+    : Math.max(endBoundary - frame, 1);
   return frame === marker.frame && length === marker.length ? marker : { ...marker, frame, length };
 }
 
