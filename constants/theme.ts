@@ -11,7 +11,8 @@ extend([a11yPlugin, mixPlugin]);
 const DARK_TEXT = '#11111b';
 const WHITE = '#ffffff';
 const TINT_OPACITY = 0.15;
-const MIN_TEXT_CONTRAST = 4.5;
+/** WCAG's 4.5, plus a margin because `mix` blends in Lab while a screen composites in RGB. */
+const MIN_TEXT_CONTRAST = 4.7;
 /** Proportions of the strong text colour to try, in order, for text on a tint. */
 const TEXT_MIX_RATIOS = [0.4, 0.5, 0.6, 0.7, 0.8];
 

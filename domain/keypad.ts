@@ -71,11 +71,10 @@ export function typeLabel(state: KeypadState, label: string): KeypadState {
     : { ...state, label, isLabelTyped: true, isBlankNext: false };
 }
 
+/** The first digit replaces a suggestion's number, or all of a suggestion that has none. */
 export function typeDigit(state: KeypadState, digit: string): KeypadState {
-  return typeLabel(
-    state,
-    (state.isLabelTyped ? state.label : state.label.replace(/\d+$/, '')) + digit,
-  );
+  const prefix = state.isLabelTyped ? state.label : (/^(.*?)\d+$/.exec(state.label)?.[1] ?? '');
+  return typeLabel(state, prefix + digit);
 }
 
 export function deleteLastCharacter(state: KeypadState): KeypadState {
