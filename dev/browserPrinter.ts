@@ -1,5 +1,5 @@
 import type { PaperDimensions } from '@/domain/export/exportFormats';
-import { PDFDocument } from '@cantoo/pdf-lib';
+import { loadPdfLib } from '@/domain/export/pdf/loadPdfLib';
 
 const PIXELS_PER_POINT = 2;
 const JPEG_QUALITY = 0.6;
@@ -25,7 +25,7 @@ async function rasterizePage(page: Document, { width, height }: PaperDimensions)
 /** A browser cannot print to bytes, so each child of the body becomes a picture on a PDF page. */
 export async function printHtmlToImages(html: string, paper: PaperDimensions): Promise<Uint8Array> {
   const source = new DOMParser().parseFromString(html, 'text/html');
-  const pdf = await PDFDocument.create();
+  const pdf = await loadPdfLib().PDFDocument.create();
   for (const pageElement of Array.from(source.body.children)) {
     source.body.replaceChildren(pageElement);
     const image = await pdf.embedJpg(await rasterizePage(source, paper));

@@ -14,6 +14,7 @@ import { countEntriesPastEnd } from './frameWalk';
 import { type LazyText, readExcerpt, writeText } from './lazyText';
 import { paginateSheets } from './pdf/paginateSheets';
 import { printPdf } from './pdf/printPdf';
+import { createProgressCounter } from './progressCounter';
 import { serializeBackup } from './serializeBackup';
 import { serializeCsv } from './serializeCsv';
 import { serializeTimingText } from './serializeTimingText';
@@ -98,12 +99,12 @@ async function planXdts(
   const { sheets, scope, exportedAt } = request;
   assertXdtsCompatible(sheets);
   const files: (XdtsFile & ZipEntry)[] = [];
+  const advanceProgress = createProgressCounter(sumBy(sheets, countExposures), reportProgress);
   for (const sheet of sheets) {
-    await reportProgress(files.length, sheets.length);
     // The number keeps the scenes in order, and apart when their names are equal.
     const sceneNumber = String(files.length + 1).padStart(String(sheets.length).length, '0');
     const { name } = describeFile([sceneNumber, sheet.scene.name], 'xdts');
-    files.push({ name, modifiedAt: exportedAt, ...serializeXdts(sheet) });
+    files.push({ name, modifiedAt: exportedAt, ...(await serializeXdts(sheet, advanceProgress)) });
   }
   const plan = {
     ...planTextFile(

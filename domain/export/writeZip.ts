@@ -4,6 +4,7 @@ import sumBy from 'lodash/sumBy';
 import type { ProgressReporter } from '@/domain/progress';
 
 import { type ByteWriter, type LazyText, writeText } from './lazyText';
+import { createProgressCounter } from './progressCounter';
 
 export interface ZipEntry {
   name: string;
@@ -23,7 +24,7 @@ export async function writeZip(
     writeBytes(bytes);
   });
   const totalChunkCount = sumBy(entries, ({ text }) => text.length);
-  let writtenChunkCount = 0;
+  const advanceProgress = createProgressCounter(totalChunkCount, reportProgress);
   for (const { name, text, modifiedAt } of entries) {
     const file = new ZipDeflate(name);
     file.mtime = modifiedAt;
@@ -31,10 +32,9 @@ export async function writeZip(
     await writeText(
       text,
       (bytes) => file.push(bytes),
-      (chunkIndex) => reportProgress(writtenChunkCount + chunkIndex, totalChunkCount),
+      () => advanceProgress(1),
     );
     file.push(new Uint8Array(), true);
-    writtenChunkCount += text.length;
   }
   archive.end();
 }

@@ -5,6 +5,7 @@ import sumBy from 'lodash/sumBy';
 
 import type { PaperSize } from '@/domain/export/exportFormats';
 import { getSceneRange, splitIntoBlocks } from '@/domain/export/frameWalk';
+import { createProgressCounter, type ProgressCounter } from '@/domain/export/progressCounter';
 import { assertWithinLimit } from '@/domain/limits';
 import type { ProgressReporter } from '@/domain/progress';
 import type { Project } from '@/domain/records';
@@ -37,7 +38,7 @@ async function paginateSheet(
   project: Project,
   sheet: Sheet,
   geometry: PageGeometry,
-  reportGridPage: () => Promise<void>,
+  advanceProgress: ProgressCounter,
 ): Promise<PageRenderer[]> {
   const header = layOutPageHeader(project, sheet.scene, geometry);
   const groups = layOutColumnGroups(sheet, geometry);
@@ -60,7 +61,7 @@ async function paginateSheet(
         (caption) =>
           header.renderHeader(compact([group.caption, caption]).join(' · ')) + renderGrid(page),
       );
-      await reportGridPage();
+      await advanceProgress(1);
     }
   }
 
@@ -83,13 +84,9 @@ export async function paginateSheets(
 
   const geometry = getPageGeometry(paperSize);
   const pagesBySheet: PageRenderer[][] = [];
-  let completedCount = 0;
-  function reportGridPage(): Promise<void> {
-    completedCount += 1;
-    return reportProgress(completedCount, gridPageCount);
-  }
+  const advanceProgress = createProgressCounter(gridPageCount, reportProgress);
   for (const sheet of sheets)
-    pagesBySheet.push(await paginateSheet(project, sheet, geometry, reportGridPage));
+    pagesBySheet.push(await paginateSheet(project, sheet, geometry, advanceProgress));
   const pages = pagesBySheet.flat();
   assertWithinLimit('pagesPerPdf', pages.length);
 

@@ -1,14 +1,13 @@
-import { ParseSpeeds, PDFDocument } from '@cantoo/pdf-lib';
-
 import { PAPER_DIMENSIONS, type PaperDimensions } from '@/domain/export/exportFormats';
 import type { ProgressReporter } from '@/domain/progress';
 
+import { loadPdfLib } from './loadPdfLib';
 import type { PrintDocument } from './paginateSheets';
 
 /** A phone's web renderer holds every page of one call in memory, and reports no progress. */
 const PAGES_PER_PRINT_CALL = 25;
 /** How many PDF objects are parsed or written between yields to the event loop. */
-const OBJECTS_PER_TICK = ParseSpeeds.Medium;
+const OBJECTS_PER_TICK = 500;
 
 /** Resolves with the bytes of a PDF file. */
 export type HtmlPrinter = (html: string, paper: PaperDimensions) => Promise<Uint8Array>;
@@ -35,6 +34,7 @@ export async function printPdf(
 
   if (pageCount <= PAGES_PER_PRINT_CALL) return printPart(0);
 
+  const { PDFDocument } = loadPdfLib();
   const mergedPdf = await PDFDocument.create();
   mergedPdf.setTitle(title);
   for (let startIndex = 0; startIndex < pageCount; startIndex += PAGES_PER_PRINT_CALL) {

@@ -1,5 +1,5 @@
-// Pages are laid out before any font is available, so each width is an estimate that is at least
-// as wide as the bold system fonts of iOS and Android.
+// Pages are laid out without access to fonts, so each width is a generous estimate for the bold
+// system fonts of iOS and Android.
 import clamp from 'lodash/clamp';
 import memoize from 'lodash/memoize';
 
@@ -27,7 +27,7 @@ const CHARACTER_WIDTHS: Record<Typeface, [RegExp, number][]> = {
   sans: [
     [/[ ijlI.,'|]/, 0.3],
     [/[frt!:;()[\]/-]/, 0.4],
-    [/[mwMW%@]/, 1],
+    [/[mwMW%@æœωжфшщыюљњ]/, 1],
     [/[A-Z&]/, 0.78],
     [/[!-~–]/, 0.62],
     [/\p{Ll}/u, 0.8],

@@ -3,6 +3,7 @@ import sortBy from 'lodash/sortBy';
 import { findColumnExposures, getSceneRange } from '@/domain/export/frameWalk';
 import { BatchedArray } from '@/domain/export/lazyJson';
 import { deferBatches } from '@/domain/export/lazyText';
+import type { ProgressCounter } from '@/domain/export/progressCounter';
 import { getEndFrame } from '@/domain/frameRange';
 import { BLANK_LABEL } from '@/domain/labels';
 import type { Column, Exposure } from '@/domain/records';
@@ -42,12 +43,17 @@ function listChangePoints(exposures: readonly Exposure[], lengthFrames: number):
   return changePoints;
 }
 
-function createCellTrack(sheet: Sheet, column: Column, name: string): CellTrack {
+async function createCellTrack(
+  sheet: Sheet,
+  column: Column,
+  name: string,
+  advanceProgress: ProgressCounter,
+): Promise<CellTrack> {
   const { scene } = sheet;
   const exposures = findColumnExposures(sheet, column, getSceneRange(scene));
   const labels = new Set(exposures.map(({ label }) => label));
   labels.delete(BLANK_LABEL);
-  const valuesByLabel = assignCellValues([...labels]);
+  const valuesByLabel = await assignCellValues([...labels], advanceProgress);
 
   const batches = deferBatches(listChangePoints(exposures, scene.lengthFrames), (batch) =>
     batch.map(({ startFrame, label }) =>
@@ -63,14 +69,19 @@ function createCellTrack(sheet: Sheet, column: Column, name: string): CellTrack 
 }
 
 /** Returns one track per column. Backgrounds come first, because track 0 is the bottom layer. */
-export function createCellTracks(sheet: Sheet): CellTrack[] {
+export async function createCellTracks(
+  sheet: Sheet,
+  advanceProgress: ProgressCounter,
+): Promise<CellTrack[]> {
+  const tracks: CellTrack[] = [];
   // Readers merge the drawings of tracks that have the same name.
   const usedNames = new Set<string>();
-  return sortBy(sheet.columns, ({ type }) => type !== 'background').map((column) => {
+  for (const column of sortBy(sheet.columns, ({ type }) => type !== 'background')) {
     const name = createUniqueName(column.name, usedNames, Infinity, (attemptNumber) =>
       attemptNumber === 1 ? '' : ` ${attemptNumber}`,
     );
     usedNames.add(name);
-    return createCellTrack(sheet, column, name);
-  });
+    tracks.push(await createCellTrack(sheet, column, name, advanceProgress));
+  }
+  return tracks;
 }

@@ -1,5 +1,6 @@
 import { serializeJson } from '@/domain/export/lazyJson';
 import type { LazyText } from '@/domain/export/lazyText';
+import type { ProgressCounter } from '@/domain/export/progressCounter';
 import type { Sheet } from '@/domain/sheet';
 
 import { createCellTracks, type LabelChange } from './cellTracks';
@@ -19,9 +20,15 @@ function getCutNumber(sceneName: string): string {
   return /(\d{1,4})\D*$/.exec(sceneName)?.[1] ?? '1';
 }
 
-/** Writes one scene as an XDTS time sheet. `sheet` must pass `assertXdtsCompatible`. */
-export function serializeXdts(sheet: Sheet): XdtsFile {
-  const cellTracks = createCellTracks(sheet);
+/**
+ * Writes one scene as an XDTS time sheet. `sheet` must pass `assertXdtsCompatible`.
+ * `advanceProgress` receives at most one step per exposure.
+ */
+export async function serializeXdts(
+  sheet: Sheet,
+  advanceProgress: ProgressCounter,
+): Promise<XdtsFile> {
+  const cellTracks = await createCellTracks(sheet, advanceProgress);
   const fields = [
     { fieldId: FIELD_IDS.cells, tracks: cellTracks },
     { fieldId: FIELD_IDS.dialogue, tracks: createMarkerTracks(sheet, 'dialogue') },
