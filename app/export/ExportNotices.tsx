@@ -71,6 +71,9 @@ export function ExportNotices({ selection, plan }: ExportNoticesProps): ReactEle
           message={`XDTS has no frame rate: set ${project.fps} fps after importing. Markers other than dialogue and camera are left out.`}
         />
       )}
+      {format === 'json' && (
+        <Notice message="This is a backup. Use Restore backup to bring it back, on this phone or another." />
+      )}
       <Notice message="Check every export in your production software before you rely on it." />
       {fileExporter.hasDirectoryPicker && (
         <Notice message="Save to files asks for a folder. Android doesn’t allow Download itself, so choose Documents or make a new folder." />
