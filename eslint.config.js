@@ -63,7 +63,7 @@ const WORKLET_SYNTAX = {
 };
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'test-results']),
+  globalIgnores(['**/dist', '**/.*/', 'android', 'ios', 'test-results']),
   expoConfig,
   {
     rules: {

@@ -2,9 +2,6 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions, phoneContextOptions } from './e2e/support/browserOptions';
 
-const port = Number(process.env.PREVIEW_PORT ?? 8090);
-const baseURL = `http://localhost:${port}`;
-
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
@@ -14,11 +11,10 @@ export default defineConfig({
   expect: { timeout: 20_000 },
   reporter: 'list',
   use: {
-    baseURL,
     launchOptions,
     ...phoneContextOptions,
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },
-  webServer: { command: `sirv dev/dist --port ${port} --quiet`, url: baseURL },
+  globalSetup: './e2e/support/startPreviewServer.ts',
 });

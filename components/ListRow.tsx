@@ -17,6 +17,8 @@ export interface ListRowProps {
   subtitle?: string;
   icon?: string;
   tone?: Tone;
+  /** Text on the right. Unlike `accessory`, it is part of the accessible name. */
+  value?: string;
   accessory?: ReactNode;
   hasChevron?: boolean;
   onPress?: () => void;
@@ -31,6 +33,7 @@ export function ListRow({
   subtitle,
   icon,
   tone,
+  value,
   accessory,
   hasChevron,
   onPress,
@@ -47,6 +50,7 @@ export function ListRow({
         </AppText>
         {subtitle !== undefined && <AppText variant="secondary">{subtitle}</AppText>}
       </View>
+      {value !== undefined && <AppText variant="secondary">{value}</AppText>}
       {accessory}
       {hasChevron && <Icon name="chevron-right" size={12} colour={colours.secondaryText} />}
     </>
@@ -60,7 +64,7 @@ export function ListRow({
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'switch'}
-      aria-label={compact([title, subtitle]).join(', ')}
+      aria-label={compact([title, subtitle, value]).join(', ')}
       aria-checked={isChecked}
       onPress={onPress}
       disabled={isDisabled}

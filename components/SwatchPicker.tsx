@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ACCENT_NAMES } from '@/constants/palette';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { RADII, SPACING } from '@/constants/tokens';
 
+import { useScreenShape } from './hooks/useScreenShape';
 import { Icon } from './Icon';
 import { useTheme } from './themeContext';
 import { Touchable } from './Touchable';
@@ -20,6 +21,7 @@ interface SwatchPickerProps {
 
 export function SwatchPicker({ label, value, onChange }: SwatchPickerProps): ReactElement {
   const { getPaletteTone } = useTheme();
+  const { isNarrow } = useScreenShape();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
       {ACCENT_NAMES.map((name) => {
@@ -31,7 +33,7 @@ export function SwatchPicker({ label, value, onChange }: SwatchPickerProps): Rea
             aria-label={capitalize(name)}
             aria-checked={name === value}
             onPress={() => onChange(name)}
-            style={styles.touchArea}
+            style={[styles.touchArea, { width: isNarrow ? '20%' : '14.28%' }]}
           >
             <View style={[styles.swatch, { backgroundColor: solid }]}>
               {name === value && <Icon name="check" size={14} colour={onSolid} />}
@@ -45,8 +47,7 @@ export function SwatchPicker({ label, value, onChange }: SwatchPickerProps): Rea
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  // Seven per row, or fewer where seven would be too small to press.
-  touchArea: { width: '14.28%', minWidth: SIZES.touchTarget, padding: SPACING.xs },
+  touchArea: { padding: SPACING.xs },
   swatch: {
     height: 38,
     alignItems: 'center',

@@ -38,7 +38,15 @@ function suppressScrollAfterLongPress(): void {
   );
 }
 
+/** A browser ignores a gesture's `touch-action` inside a scroll view, and takes sideways drags itself. */
+function passSidewaysDragsToGestures(): void {
+  const style = document.createElement('style');
+  style.textContent = '[style*="touch-action: pan-y"] > * { touch-action: pan-y }';
+  document.head.append(style);
+}
+
 export function emulateNativeTouchBehaviour(): void {
   suppressRetargetedClicks();
   suppressScrollAfterLongPress();
+  passSidewaysDragsToGestures();
 }

@@ -24,7 +24,11 @@ async function countInputs({ page }, performJob) {
 async function typeNumber(app, fieldName, text) {
   const field = app.getField(fieldName);
   await field.tap();
-  await expect.poll(() => field.evaluate((input) => input.selectionEnd - input.selectionStart === input.value.length)).toBe(true);
+  await expect
+    .poll(() =>
+      field.evaluate((input) => input.selectionEnd - input.selectionStart === input.value.length),
+    )
+    .toBe(true);
   await app.page.keyboard.type(text);
 }
 
@@ -35,7 +39,9 @@ function expandHolds(labels, lengths) {
 /** Checks every frame of the Fox column. Frames after `expectedLabels` must be empty. */
 async function expectWholeColumn({ grid }, expectedLabels) {
   for (const startIndex of range(0, SCENE.lengthFrames, ROWS_PER_READ)) {
-    const symbols = range(startIndex, startIndex + ROWS_PER_READ).map((index) => expectedLabels[index] ?? '.');
+    const symbols = range(startIndex, startIndex + ROWS_PER_READ).map(
+      (index) => expectedLabels[index] ?? '.',
+    );
     await grid.scrollToFrame(startIndex + 1);
     await grid.expectTiming('Fox', symbols.join(' '), startIndex + 1);
   }
@@ -52,7 +58,10 @@ test('a 12-drawing cycle on 2s for the whole scene takes 7 inputs', async ({ app
     await app.saveForm();
   });
 
-  await expectWholeColumn(app, range(192).map((rowIndex) => (Math.floor(rowIndex / 2) % 12) + 1));
+  await expectWholeColumn(
+    app,
+    range(192).map((rowIndex) => (Math.floor(rowIndex / 2) % 12) + 1),
+  );
   expect(inputCount).toBe(7);
 });
 
@@ -73,7 +82,14 @@ test('14 drawings with uneven holds take 15 inputs', async ({ app }) => {
 test('adding 6 frames at frame 48 of a timed scene takes 4 inputs', async ({ app }) => {
   const columnNames = ['Fox', 'Tail', 'BG'];
   const timing = expandHolds(['A', 'B'], [48, 144]).join(' ');
-  await app.openScene({ ...SCENE, columns: columnNames.map((name) => ({ name, timing })), markers: [{ frame: 47, text: 'Before' }, { frame: 50, text: 'After' }] });
+  await app.openScene({
+    ...SCENE,
+    columns: columnNames.map((name) => ({ name, timing })),
+    markers: [
+      { frame: 47, text: 'Before' },
+      { frame: 50, text: 'After' },
+    ],
+  });
   await app.grid.scrollToFrame(46);
 
   const inputCount = await countInputs(app, async () => {
@@ -94,11 +110,15 @@ test('12 mouth shapes take 25 inputs', async ({ app }) => {
 
   const inputCount = await countInputs(app, async () => {
     await app.tapButton('Quick entry');
-    for (const key of '9 4f 2 2f 3f 1 2f 5 2f 4 4f 2 2f 7 2f 3 3f 6 3f 1 2f 9 6f +1f'.split(' ')) await app.tapButton(key);
+    for (const key of '9 4f 2 2f 3f 1 2f 5 2f 4 4f 2 2f 7 2f 3 3f 6 3f 1 2f 9 6f +1f'.split(' '))
+      await app.tapButton(key);
   });
 
   await app.getHeading('Fox · frame 37').waitFor();
-  await expectWholeColumn(app, expandHolds([9, 2, 3, 1, 5, 4, 2, 7, 3, 6, 1, 9], [4, 2, 3, 2, 2, 4, 2, 2, 3, 3, 2, 7]));
+  await expectWholeColumn(
+    app,
+    expandHolds([9, 2, 3, 1, 5, 4, 2, 7, 3, 6, 1, 9], [4, 2, 3, 2, 2, 4, 2, 2, 3, 3, 2, 7]),
+  );
   expect(inputCount).toBe(25);
 });
 
@@ -113,7 +133,9 @@ test('beats at 132 BPM and 9 poses on every second beat take 26 inputs', async (
     await app.tapButton('Quick entry');
     for (const [poseIndex, frame] of poseFrames.entries()) {
       await app.grid.scrollToFrame(frame);
-      await expect(app.grid.getRow(frame)).toHaveAccessibleName(new RegExp(`Beat ${2 * poseIndex + 1}$`));
+      await expect(app.grid.getRow(frame)).toHaveAccessibleName(
+        new RegExp(`Beat ${2 * poseIndex + 1}$`),
+      );
       if (poseIndex > 0) await app.grid.tapCell('Fox', frame);
       await app.tapButton('1f');
       await app.getHeading(`Fox · frame ${frame + 1}`).waitFor();

@@ -40,7 +40,11 @@ test('scrubbing puts the highlight on the row under the finger', async ({ app, p
   await app.touch.dragBetween({ x: x + 10, y: y + 20 }, { x: x + width / 2 + 3, y: y + 20 });
 
   const readTop = async (locator) => Math.round((await locator.boundingBox()).y);
-  await expect(async () => expect(await readTop(page.getByTestId('playhead-row'))).toBe(await readTop(app.grid.getRow(25)))).toPass();
+  await expect(async () =>
+    expect(await readTop(page.getByTestId('playhead-row'))).toBe(
+      await readTop(app.grid.getRow(25)),
+    ),
+  ).toPass();
 });
 
 test('the scene remembers its frame across launches', async ({ app, page }) => {

@@ -38,7 +38,9 @@ test.describe('in the sample project', () => {
   test.beforeEach(({ app }) => app.tapButton('Open the sample'));
 
   test('a scene card shows its length, duration and diagnostic count', async ({ app }) => {
-    await expect(app.getCard('The leap')).toHaveAccessibleName('The leap, 96 frames, 00:00:04:00, 2 to review');
+    await expect(app.getCard('The leap')).toHaveAccessibleName(
+      'The leap, 96 frames, 00:00:04:00, 2 to review',
+    );
   });
 
   test('renaming the project changes its title', async ({ app }) => {
@@ -91,7 +93,9 @@ test.describe('in the sample project', () => {
     });
 
     test('warns with a real example', async ({ app }) => {
-      await expect(app.getText('Through the woods will last 00:00:06:00 instead of 00:00:03:00')).toBeVisible();
+      await expect(
+        app.getText('Through the woods will last 00:00:06:00 instead of 00:00:03:00'),
+      ).toBeVisible();
     });
 
     test('recomputes the timecode in the grid and the Playhead', async ({ app, page }) => {

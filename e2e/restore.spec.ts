@@ -4,7 +4,10 @@ import { createBackupJson, createProjectContents } from '@/test/sheetBuilders';
 
 import { test } from './support/fixtures';
 
-const createBackupText = (projectFields) => JSON.stringify(createBackupJson([createProjectContents([{}], { name: 'Clay kitchen', ...projectFields })]));
+const createBackupText = (projectFields) =>
+  JSON.stringify(
+    createBackupJson([createProjectContents([{}], { name: 'Clay kitchen', ...projectFields })]),
+  );
 
 test('a backup with fps 29 is rejected, and nothing is written', async ({ app, page }) => {
   await app.pickBackup(createBackupText({ fps: 29 }));

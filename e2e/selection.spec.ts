@@ -2,7 +2,9 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 
-test.beforeEach(({ app }) => app.openScene({ columns: [{ name: 'Fox', timing: '1 2 2 2 3 4 4' }, { name: 'Tail' }] }));
+test.beforeEach(({ app }) =>
+  app.openScene({ columns: [{ name: 'Fox', timing: '1 2 2 2 3 4 4' }, { name: 'Tail' }] }),
+);
 
 async function selectCell(app, columnName, frame) {
   await app.touch.longPressPoint(await app.grid.getCellPoint(columnName, frame));
@@ -10,7 +12,10 @@ async function selectCell(app, columnName, frame) {
 }
 
 test('a long press and drag selects whole exposures', async ({ app }) => {
-  await app.touch.longPressAndDrag(await app.grid.getCellPoint('Fox', 3), await app.grid.getCellPoint('Fox', 6));
+  await app.touch.longPressAndDrag(
+    await app.grid.getCellPoint('Fox', 3),
+    await app.grid.getCellPoint('Fox', 6),
+  );
 
   await expect(app.getHeading('Fox · frames 2–7')).toBeVisible();
 });

@@ -6,7 +6,9 @@ import { test } from './support/fixtures';
 const RUN_ON_TWOS = '1 1 2 2 3 3 4 4';
 
 test.describe('with a run on 2s', () => {
-  test.beforeEach(({ app }) => app.openScene({ lengthFrames: 100, columns: [{ name: 'Fox', timing: RUN_ON_TWOS }] }));
+  test.beforeEach(({ app }) =>
+    app.openScene({ lengthFrames: 100, columns: [{ name: 'Fox', timing: RUN_ON_TWOS }] }),
+  );
 
   async function submitCollidingHold(app) {
     await app.grid.tapCell('Fox', 10);
@@ -54,7 +56,7 @@ test.describe('with a run on 2s', () => {
     await app.toggleSwitch('Blank');
     await app.saveForm();
 
-    await app.grid.expectTiming('Fox', '1 1 × × 3 3');
+    await app.grid.expectTiming('Fox', '1 1 blank blank 3 3');
   });
 
   test('shortening the scene keeps the drawings past its end', async ({ app }) => {
@@ -128,7 +130,10 @@ test.describe('in a scene of 86,400 frames', () => {
   test('dragging along the overview scrolls to the end', async ({ app, page }) => {
     const { x, y, width, height } = await page.getByTestId('frame-scrubber').boundingBox();
 
-    await app.touch.dragBetween({ x: x + 20, y: y + height / 2 }, { x: x + width, y: y + height / 2 });
+    await app.touch.dragBetween(
+      { x: x + 20, y: y + height / 2 },
+      { x: x + width, y: y + height / 2 },
+    );
 
     await expect(app.grid.getRow(86_400)).toBeInViewport();
   });

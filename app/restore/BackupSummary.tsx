@@ -44,11 +44,7 @@ export function BackupSummary({
           title="Scenes"
           accessory={<AppText variant="monoValue">{formatInteger(sceneCount)}</AppText>}
         />
-        <ListRow
-          icon="calendar"
-          title="Exported"
-          accessory={<AppText variant="secondary">{formatDateTime(exportedAt)}</AppText>}
-        />
+        <ListRow icon="calendar" title="Exported" value={formatDateTime(exportedAt)} />
       </RowCard>
     </View>
   );

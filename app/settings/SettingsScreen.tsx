@@ -4,7 +4,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { SheetGuide } from '@/app/guide/SheetGuide';
 import type { ScreenProps } from '@/app/navigation/routes';
-import { AppText } from '@/components/AppText';
 import { Card, RowCard } from '@/components/Card';
 import { useBottomPadding } from '@/components/hooks/useBottomPadding';
 import { ListRow } from '@/components/ListRow';
@@ -57,9 +56,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
             <ListRow
               icon="bars"
               title="Row height"
-              accessory={
-                <AppText variant="secondary">{getRowHeightLabel(settings.rowHeight)}</AppText>
-              }
+              value={getRowHeightLabel(settings.rowHeight)}
               hasChevron
               onPress={() => overlayStore.openOverlay(<RowHeightPicker />)}
             />

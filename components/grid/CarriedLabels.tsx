@@ -89,7 +89,7 @@ export const CarriedLabels = memo(function CarriedLabels({
 
 const useStyles = createStylesHook(({ colours }) => ({
   row: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  background: { position: 'absolute', backgroundColor: colours.grid },
+  background: { position: 'absolute', backgroundColor: colours.grid, pointerEvents: 'none' },
   hidden: { opacity: 0 },
   text: { fontFamily: FONT_FAMILIES.mono, textAlign: 'center' },
 }));

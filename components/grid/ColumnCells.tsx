@@ -5,7 +5,12 @@ import { createStylesHook, useTheme } from '@/components/themeContext';
 import { DIAGNOSTIC_APPEARANCES } from '@/constants/appearances';
 import { RADII } from '@/constants/tokens';
 import { findCoverageFaultsInRange } from '@/domain/coverage';
-import { type FrameRange, getFrameRange, intersectRanges } from '@/domain/frameRange';
+import {
+  containsFrame,
+  type FrameRange,
+  getFrameRange,
+  intersectRanges,
+} from '@/domain/frameRange';
 import { getDrawingMark } from '@/domain/labels';
 import type { Column, Exposure } from '@/domain/records';
 import { findExposuresInRange } from '@/domain/sheetQueries';
@@ -32,20 +37,24 @@ export const ColumnCells = memo(function ColumnCells({
   rowHeight,
 }: ColumnCellsProps): ReactElement {
   const styles = useStyles();
-  const tone = useTheme().getColumnTone(column.colour);
+  const { colours, getColumnTone } = useTheme();
+  const tone = getColumnTone(column.colour);
   const blockRange = { startFrame, endFrame };
+  const faults = findCoverageFaultsInRange(exposures, blockRange);
   // An outline that continues into another block is drawn one row too long, and clipped.
   const outlineRange = { startFrame: startFrame - 1, endFrame: endFrame + 1 };
   return (
     <View style={[styles.column, { left, width }]}>
       {findExposuresInRange(exposures, blockRange).map((exposure, index) => {
         const range = getFrameRange(exposure);
+        const startsInOverlap = faults.some((fault) => containsFrame(fault, range.startFrame));
         return (
           <ExposureSpan
             key={index}
             label={exposure.label}
             mark={getDrawingMark(column, exposure.label)}
             tone={tone}
+            labelBackgroundColour={startsInOverlap ? colours.grid : undefined}
             columnWidth={width}
             rowHeight={rowHeight}
             {...getRangeBounds(intersectRanges(range, blockRange), rowHeight, startFrame)}
@@ -54,7 +63,7 @@ export const ColumnCells = memo(function ColumnCells({
           />
         );
       })}
-      {findCoverageFaultsInRange(exposures, blockRange).map((fault, index) => (
+      {faults.map((fault, index) => (
         <View
           key={index}
           style={[

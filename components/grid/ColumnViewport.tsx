@@ -13,6 +13,7 @@ export function ColumnViewport({ children }: PropsWithChildren): ReactElement {
   return (
     <View style={[styles.viewport, { left: layout.rulerWidth, width: layout.columnViewportWidth }]}>
       <Animated.View
+        pointerEvents="box-none"
         style={[styles.content, { width: layout.columnCount * layout.columnWidth }, scrollStyle]}
       >
         {children}
@@ -29,5 +30,5 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     pointerEvents: 'box-none',
   },
-  content: { flex: 1, pointerEvents: 'box-none' },
+  content: { flex: 1 },
 });

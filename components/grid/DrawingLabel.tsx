@@ -15,6 +15,8 @@ interface DrawingLabelProps {
   label: string;
   mark: DrawingMark;
   colour: string;
+  /** Hides a hold line that passes behind the label. */
+  backgroundColour?: string;
   width: number;
   height: number;
 }
@@ -24,6 +26,7 @@ export function DrawingLabel({
   label,
   mark,
   colour,
+  backgroundColour,
   width,
   height,
 }: DrawingLabelProps): ReactElement {
@@ -38,6 +41,7 @@ export function DrawingLabel({
         styles.text,
         {
           color: colour,
+          backgroundColor: backgroundColour,
           maxWidth,
           fontSize: fitFontSize(label, maxWidth, LABEL_METRICS),
           marginTop: mark === 'inbetween' ? marginTop : 0,

@@ -21,6 +21,7 @@ interface ExposureSpanProps {
   label: string;
   mark: DrawingMark;
   tone: Tone;
+  labelBackgroundColour?: string;
   columnWidth: number;
   rowHeight: number;
   /** The bounds of the part of the exposure that lies in this block. */
@@ -60,6 +61,7 @@ export const ExposureSpan = memo(function ExposureSpan({
   label,
   mark,
   tone,
+  labelBackgroundColour,
   columnWidth,
   rowHeight,
   top,
@@ -90,6 +92,7 @@ export const ExposureSpan = memo(function ExposureSpan({
           label={label}
           mark={mark}
           colour={tone.text}
+          backgroundColour={labelBackgroundColour}
           width={columnWidth - 2 * SPAN_INSET_X - 2}
           height={rowHeight - 2 * SPAN_INSET_Y}
         />

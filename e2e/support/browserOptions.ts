@@ -20,7 +20,10 @@ function findChromiumPath() {
 
 export const launchOptions = { executablePath: findChromiumPath() };
 
+export const PREVIEW_PORT = Number(process.env.PREVIEW_PORT ?? 8090);
+
 export const phoneContextOptions = {
+  baseURL: `http://localhost:${PREVIEW_PORT}`,
   viewport: { width: 390, height: 844 },
   hasTouch: true,
   isMobile: true,
