@@ -1,7 +1,8 @@
 import chunk from 'lodash/chunk';
 
+import { memoizeByReference } from '@/domain/memoizeByReference';
 import type { ChildTableName, RecordByTable, TableName } from '@/domain/records';
-import { createSerialQueue } from '@/services/serialQueue';
+import { createSerialQueue, type SerialQueue } from '@/services/serialQueue';
 
 import { migrateDatabase } from './migrations';
 import type { SqlDriver } from './sqlDriver';
@@ -39,13 +40,20 @@ export interface Repository {
   runTransaction: (task: (writer: RecordWriter) => Promise<void>) => Promise<void>;
 }
 
-/** Migrates the database behind `driver` and returns a repository that serialises access to it. */
-export async function openRepository(driver: SqlDriver): Promise<Repository> {
+/** Retry after a crash opens a second repository on a connection that may still be writing. */
+const getConnectionQueue = memoizeByReference<SqlDriver, SerialQueue>(createSerialQueue);
+
+async function prepareDatabase(driver: SqlDriver): Promise<void> {
   await driver.executeScript('PRAGMA foreign_keys = ON');
   await migrateDatabase(driver);
   // FULL syncs the log at each commit, so that a published edit survives a power loss.
   await driver.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
-  const enqueueTask = createSerialQueue();
+}
+
+/** Migrates the database behind `driver` and returns a repository that serialises access to it. */
+export async function openRepository(driver: SqlDriver): Promise<Repository> {
+  const enqueueTask = getConnectionQueue(driver);
+  await enqueueTask(() => prepareDatabase(driver));
 
   async function readRecords<T>(sql: string, parameters: readonly string[]): Promise<T[]> {
     const rows = await enqueueTask(() =>
