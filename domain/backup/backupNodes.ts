@@ -3,7 +3,7 @@ import sumBy from 'lodash/sumBy';
 
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import type { TableName } from '@/domain/records';
-import { truncateText } from '@/domain/text';
+import { formatUnvalidatedText } from '@/domain/schemas/baseSchemas';
 
 /** One record of a parsed backup, before validation, with its position in the file. */
 export interface BackupNode {
@@ -73,7 +73,7 @@ export function describeLocation({ table, fields, index, parent }: BackupNode): 
   }
   const name =
     typeof fields.name === 'string'
-      ? truncateText(fields.name.trim(), MAX_TEXT_LENGTHS.sceneName)
+      ? formatUnvalidatedText(fields.name.trim(), MAX_TEXT_LENGTHS.sceneName)
       : '';
   const segment = name || `${RECORD_NOUNS[table]} ${index + 1}`;
   return parent.table === 'file' ? segment : `${describeLocation(parent)} › ${segment}`;

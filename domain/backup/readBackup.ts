@@ -31,6 +31,8 @@ export async function readBackup(
     return rejectOversizedFile(file.byteCount);
   const bytes = await file.readBytes();
   if (bytes.length > LIMITS.backupBytes) return rejectOversizedFile(bytes.length);
+  if (bytes.length === 0)
+    return rejectBackup('This file is empty.', 'It may not have finished saving or downloading.');
 
   const text = attempt(() => new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   if (isError(text)) {

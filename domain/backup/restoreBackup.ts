@@ -8,25 +8,35 @@ import { createUniqueName } from '@/domain/text';
 import type { Backup } from './backupFormat';
 
 function getRestoredSuffix(attemptNumber: number): string {
-  if (attemptNumber === 1) return '';
-  return attemptNumber === 2 ? ' (restored)' : ` (restored ${attemptNumber - 1})`;
+  return attemptNumber === 1 ? ' (restored)' : ` (restored ${attemptNumber})`;
 }
 
-/** Inserts each project of `backup` as a new project with new ids and a name that is not in use. */
+/** Inserts each project of `backup` with new ids. A name that `library` uses gets a unique suffix. */
 export function restoreBackup(library: Library, backup: Backup, createId: IdGenerator): ChangeSet {
-  const usedNames = new Set(library.projects.map((project) => project.name));
+  const libraryNames = new Set(library.projects.map((project) => project.name));
+  const usedNames = new Set([
+    ...libraryNames,
+    ...backup.projects.map(({ project }) => project.name),
+  ]);
   const mapId = createIdMapper(createId);
+
+  function reserveName(name: string): string {
+    if (!libraryNames.has(name)) return name;
+    const uniqueName = createUniqueName(
+      name,
+      usedNames,
+      MAX_TEXT_LENGTHS.projectName,
+      getRestoredSuffix,
+    );
+    usedNames.add(uniqueName);
+    return uniqueName;
+  }
+
   return insertProjects(
     backup.projects.map(({ project, sheets }) => {
       const id = mapId(project.id);
-      const name = createUniqueName(
-        project.name,
-        usedNames,
-        MAX_TEXT_LENGTHS.projectName,
-        getRestoredSuffix,
-      );
       return {
-        project: { ...project, id, name },
+        project: { ...project, id, name: reserveName(project.name) },
         sheets: sheets.map((sheet) => copySheet(sheet, id, mapId)),
       };
     }),

@@ -11,13 +11,12 @@ import { type BackupNode, countNodes, createRootNode, listChildNodes, readId } f
 import * as schemas from './recordSchemas';
 import { createRecordValidator, type RecordValidator } from './recordValidator';
 
-/** Sorts `records` by `order` and increments repeated values, so that ties keep the file's order. */
-function resolveOrderTies<T extends OrderedRecord>(records: readonly T[]): T[] {
-  let order = -Infinity;
-  return sortBy(records, (record) => record.order).map((record) => {
-    order = Math.max(record.order, order + 1);
-    return { ...record, order };
-  });
+/**
+ * Sorts `records` by `order`, with ties in the file's order, and numbers them from 0. An `order` at
+ * the schema's maximum would otherwise give the next record one that no restore accepts.
+ */
+function normalizeOrder<T extends OrderedRecord>(records: readonly T[]): T[] {
+  return sortBy(records, (record) => record.order).map((record, order) => ({ ...record, order }));
 }
 
 function checkLimit(
@@ -71,7 +70,7 @@ async function validateScene(
 
   return (
     scene &&
-    assembleSheet({ scene, columns: resolveOrderTies(columns), exposures, beatGroups, markers })
+    assembleSheet({ scene, columns: normalizeOrder(columns), exposures, beatGroups, markers })
   );
 }
 
@@ -85,7 +84,7 @@ async function validateProject(
     const sheet = await validateScene(validator, sceneNode);
     if (sheet) sceneEntries.push({ id: sheet.scene.id, order: sheet.scene.order, sheet });
   }
-  const sheets = resolveOrderTies(sceneEntries).map(({ sheet, order }) => ({
+  const sheets = normalizeOrder(sceneEntries).map(({ sheet, order }) => ({
     ...sheet,
     scene: { ...sheet.scene, order },
   }));

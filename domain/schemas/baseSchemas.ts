@@ -1,6 +1,6 @@
 import { number, type NumberSchema, string, type StringSchema } from 'yup';
 
-import { formatInteger } from '@/domain/text';
+import { formatInteger, truncateText } from '@/domain/text';
 
 import { parseInteger } from './numberParsing';
 
@@ -11,6 +11,11 @@ export interface Bounds {
 
 /** Control characters and lone surrogates, which SQLite on a phone truncates or corrupts. */
 const UNSTORABLE_CHARACTER_PATTERN = /[\p{Cc}\p{Cs}]/u;
+
+/** Cuts unvalidated `text` to `maxLength` for a message, with U+FFFD for each hidden character. */
+export function formatUnvalidatedText(text: string, maxLength: number): string {
+  return truncateText(text, maxLength).split(UNSTORABLE_CHARACTER_PATTERN).join('\uFFFD');
+}
 
 /** An optional number that also accepts text, through `parseText`. Blank text is `undefined`. */
 export function createNumberSchema<Value extends number = number>(

@@ -16,13 +16,14 @@ import {
   type FrameRate,
   MARKER_KINDS,
 } from '@/domain/records';
-import { formatList, truncateText } from '@/domain/text';
+import { formatList } from '@/domain/text';
 
 import {
   type Bounds,
   createIntegerSchema,
   createNumberSchema,
   createTextSchema,
+  formatUnvalidatedText,
 } from './baseSchemas';
 import { parseDecimal, parseFrameCount, parseInteger } from './numberParsing';
 
@@ -30,6 +31,7 @@ export const FRAME_BOUNDS: Bounds = { min: 1, max: LIMITS.endFrame };
 
 const MAX_QUOTED_VALUE_LENGTH = 40;
 
+/** Uses `test`, because yup's `oneOf` also runs on a value that has failed the type check. */
 function createEnumSchema<Value extends string>(
   subject: string,
   values: readonly Value[],
@@ -38,10 +40,11 @@ function createEnumSchema<Value extends string>(
   return string<Value>()
     .typeError(`${subject} must be text. ${advice}`)
     .required(`${subject} is missing. ${advice}`)
-    .oneOf(
-      values,
+    .test(
+      'supported-value',
       ({ value }) =>
-        `${subject} “${truncateText(String(value), MAX_QUOTED_VALUE_LENGTH)}” isn’t supported. ${advice}`,
+        `${subject} “${formatUnvalidatedText(String(value), MAX_QUOTED_VALUE_LENGTH)}” isn’t supported. ${advice}`,
+      (value) => !value || values.includes(value),
     );
 }
 
@@ -102,9 +105,10 @@ export const fpsSchema = createNumberSchema<FrameRate>(
   'The frame rate must be a whole number.',
 )
   .required('A project needs a frame rate.')
-  .oneOf(
-    FRAME_RATES,
+  .test(
+    'supported-value',
     ({ value }) => `Frame rate ${value} isn’t supported. Use ${formatList(FRAME_RATES, 'or')}.`,
+    (fps) => FRAME_RATES.includes(fps),
   );
 
 export const longHoldThresholdSchema = createIntegerSchema(
@@ -125,8 +129,9 @@ export const columnNameSchema = createTextSchema('A column name', MAX_TEXT_LENGT
 const COLOUR_MESSAGE = 'A column needs a hex colour such as #fe640b.';
 export const colourSchema = string()
   .typeError(COLOUR_MESSAGE)
-  .trim()
-  .lowercase()
+  .transform((colour: unknown) =>
+    typeof colour === 'string' ? colour.trim().toLowerCase() : colour,
+  )
   .required(COLOUR_MESSAGE)
   .matches(/^#([\da-f]{3,4}|[\da-f]{6}|[\da-f]{8})$/, COLOUR_MESSAGE);
 
