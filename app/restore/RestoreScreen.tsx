@@ -54,6 +54,8 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
     state.status === 'validated' && state.validation.isValid ? state.validation.backup : null;
 
   const [restoreProjects, isRestoring] = useExclusiveAction(async (validBackup: Backup) => {
+    // After a restore, the button can still be tapped until the next screen has covered it.
+    if (!navigation.isFocused()) return;
     const changeSet = await libraryStore.editLibrary((library, { createId }) =>
       restoreBackup(library, validBackup, createId),
     );
