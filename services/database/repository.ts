@@ -48,6 +48,8 @@ async function prepareDatabase(driver: SqlDriver): Promise<void> {
   await migrateDatabase(driver);
   // FULL syncs the log at each commit, so that a published edit survives a power loss.
   await driver.executeScript('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL');
+  // Ids are random, so a bulk write touches every page of an index. 32 MB holds the largest scene.
+  await driver.executeScript('PRAGMA cache_size = -32768');
 }
 
 /** Migrates the database behind `driver` and returns a repository that serialises access to it. */
