@@ -6,6 +6,7 @@ import { EMPTY_HISTORY, type History, recordRedo, recordStep, recordUndo } from 
 import { getRecordById, type IdGenerator } from '@/domain/records';
 import { applyChangeSet, type Sheet } from '@/domain/sheet';
 import { assertSheetLimits } from '@/domain/sheetLimits';
+import { describeEditError } from '@/helpers/errorMessages';
 import { readSheet } from '@/services/database/queries';
 import type { Repository } from '@/services/database/repository';
 
@@ -127,7 +128,12 @@ export function createSheetStore(
     runCommand: (command) =>
       pipeline.enqueueTask(async () => {
         const sheet = sheet$.peek();
-        return sheet && command(sheet, applyEdit);
+        try {
+          return sheet && (await command(sheet, applyEdit));
+        } catch (error) {
+          toastStore.showError(describeEditError(error));
+          return null;
+        }
       }),
     undoEdit,
     redoEdit,

@@ -12,18 +12,24 @@ export interface OverwriteTarget {
   editedExposure?: Exposure;
 }
 
+/** An edited exposure that keeps its start frame overwrites only the frames that it gains. */
+function getOverwrittenRange({ range, editedExposure }: OverwriteTarget): FrameRange {
+  return editedExposure?.startFrame === range.startFrame
+    ? { ...range, startFrame: getEndFrame(editedExposure) + 1 }
+    : range;
+}
+
 /**
  * Returns the exposures that would lose frames to `target`. An edited exposure does not collide
  * with itself, nor with anything while it stays within its current frames.
  */
-export function findCollisions(
-  sheet: Sheet,
-  { columnId, range, editedExposure }: OverwriteTarget,
-): Exposure[] {
+export function findCollisions(sheet: Sheet, target: OverwriteTarget): Exposure[] {
+  const { columnId, range, editedExposure } = target;
   if (editedExposure && containsRange(getFrameRange(editedExposure), range)) return [];
-  return findExposuresInRange(getColumnExposures(sheet, columnId), range).filter(
-    ({ id }) => id !== editedExposure?.id,
-  );
+  return findExposuresInRange(
+    getColumnExposures(sheet, columnId),
+    getOverwrittenRange(target),
+  ).filter(({ id }) => id !== editedExposure?.id);
 }
 
 /** Returns the parts of `exposure` outside `range`. The first part keeps the exposure's id. */
@@ -54,7 +60,7 @@ export function overwriteExposures(
 ): ChangeSet {
   const collisions = findCollisions(sheet, target);
   const remainders = collisions.flatMap((exposure) =>
-    subtractRange(exposure, target.range, createId),
+    subtractRange(exposure, getOverwrittenRange(target), createId),
   );
   return {
     exposures: diffRecords(
