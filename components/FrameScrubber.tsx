@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
-import { View } from 'react-native';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { SIZES } from '@/constants/tokens';
@@ -10,28 +10,24 @@ import { useMeasuredSize } from './hooks/useMeasuredSize';
 import { useStableCallback } from './hooks/useStableCallback';
 import { OVERVIEW_INSET, TimingOverview } from './TimingOverview';
 
-interface FrameScrubberProps {
-  overview: Overview;
-  trackHeight: number;
+interface ScrubAreaProps {
+  frameCount: number;
   /** Called with the frame under the finger, as it lands and as it moves. */
   onScrub: (frame: number) => void;
   /** Draws the position over the track. The frames span `laneWidth`, from `OVERVIEW_INSET`. */
   renderThumb: (laneWidth: number) => ReactNode;
 }
 
-/** A `TimingOverview` that can be dragged along. */
-export function FrameScrubber({
-  overview,
-  trackHeight,
+const ScrubArea = memo(function ScrubArea({
+  frameCount,
   onScrub,
   renderThumb,
-}: FrameScrubberProps): ReactElement {
+}: ScrubAreaProps): ReactElement {
   const [{ width }, handleLayout] = useMeasuredSize();
   const laneWidth = width - 2 * OVERVIEW_INSET;
-  const handleTouch = useStableCallback(({ x }: { x: number }) => {
-    const { frameCount } = overview;
-    onScrub(clamp(Math.ceil(((x - OVERVIEW_INSET) / laneWidth) * frameCount), 1, frameCount));
-  });
+  const handleTouch = useStableCallback(({ x }: { x: number }) =>
+    onScrub(clamp(Math.ceil(((x - OVERVIEW_INSET) / laneWidth) * frameCount), 1, frameCount)),
+  );
   const gesture = useMemo(
     () => Gesture.Pan().runOnJS(true).minDistance(0).onBegin(handleTouch).onUpdate(handleTouch),
     [handleTouch],
@@ -42,11 +38,33 @@ export function FrameScrubber({
         testID="frame-scrubber"
         collapsable={false}
         onLayout={handleLayout}
-        style={{ paddingVertical: (SIZES.touchTarget - trackHeight) / 2 }}
+        style={StyleSheet.absoluteFill}
       >
-        <TimingOverview overview={overview} height={trackHeight} />
         {laneWidth > 0 && renderThumb(laneWidth)}
       </View>
     </GestureDetector>
   );
+});
+
+interface FrameScrubberProps extends Omit<ScrubAreaProps, 'frameCount'> {
+  overview: Overview;
+  trackHeight: number;
 }
+
+/** A `TimingOverview` that can be dragged along. */
+export function FrameScrubber({
+  overview,
+  trackHeight,
+  ...areaProps
+}: FrameScrubberProps): ReactElement {
+  return (
+    <View style={styles.scrubber}>
+      <TimingOverview overview={overview} height={trackHeight} />
+      <ScrubArea frameCount={overview.frameCount} {...areaProps} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrubber: { height: SIZES.touchTarget, justifyContent: 'center' },
+});

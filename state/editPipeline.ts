@@ -1,5 +1,6 @@
 import { batch } from '@legendapp/state';
 
+import { DURATIONS_MS } from '@/constants/tokens';
 import type { ChangeSet } from '@/domain/changeSet';
 import { applyLibraryChanges, type Library } from '@/domain/library';
 import { addTimestamps } from '@/domain/timestamps';
@@ -21,8 +22,8 @@ interface SheetCommit {
 /** The one path of every edit: compute a change set, commit it, and only then publish it. */
 export interface EditPipeline {
   library$: ReadonlySnapshot<Library>;
-  /** True while an edit is running. */
-  isEditing$: ReadonlySnapshot<boolean>;
+  /** True while an edit has been running for long enough to need an indicator. */
+  isEditSlow$: ReadonlySnapshot<boolean>;
   /** The queue of every edit and read, so that none of them sees part of another. */
   enqueueTask: SerialQueue;
   /** Runs `edit` inside a queued task. If it throws, shows the error and resolves with null. */
@@ -38,17 +39,18 @@ export function createEditPipeline(
   toastStore: ToastStore,
 ): EditPipeline {
   const library$ = createSnapshot(library);
-  const isEditing$ = createSnapshot(false);
+  const isEditSlow$ = createSnapshot(false);
 
   async function attemptEdit<Result>(edit: () => Promise<Result>): Promise<Result | null> {
-    isEditing$.set(true);
+    const timeoutId = setTimeout(() => isEditSlow$.set(true), DURATIONS_MS.progressDelay);
     try {
       return await edit();
     } catch (error) {
       toastStore.showError(describeEditError(error));
       return null;
     } finally {
-      isEditing$.set(false);
+      clearTimeout(timeoutId);
+      isEditSlow$.set(false);
     }
   }
 
@@ -69,5 +71,5 @@ export function createEditPipeline(
     });
   }
 
-  return { library$, isEditing$, enqueueTask: createSerialQueue(), attemptEdit, commitAndPublish };
+  return { library$, isEditSlow$, enqueueTask: createSerialQueue(), attemptEdit, commitAndPublish };
 }

@@ -21,7 +21,7 @@ type LibraryEdit = (
 ) => ChangeSet | Promise<ChangeSet>;
 
 /** Projects and scenes, and the edits that are made from outside an open sheet. */
-export interface LibraryStore extends Pick<EditPipeline, 'library$' | 'isEditing$'> {
+export interface LibraryStore extends Pick<EditPipeline, 'library$' | 'isEditSlow$'> {
   /** Resolves with the change set, or with null after showing why it failed. Has no undo step. */
   editLibrary: (edit: LibraryEdit) => Promise<ChangeSet | null>;
   /** Reads a scene without opening it. Rejects without reading if `signal` aborts while it waits. */
@@ -36,7 +36,7 @@ export function createLibraryStore(
   openSheet$: ReadonlySnapshot<Sheet | null>,
   { clock, createId }: Pick<Services, 'clock' | 'createId'>,
 ): LibraryStore {
-  const { library$, isEditing$ } = pipeline;
+  const { library$, isEditSlow$ } = pipeline;
 
   async function getSheet(sceneId: string): Promise<Sheet> {
     const scene = getRecordById(library$.peek().scenes, sceneId);
@@ -70,5 +70,5 @@ export function createLibraryStore(
     return [...new Set(groups.map(({ sceneId }) => sceneId))];
   }
 
-  return { library$, isEditing$, editLibrary, loadSheet, findScenesWithBeats };
+  return { library$, isEditSlow$, editLibrary, loadSheet, findScenesWithBeats };
 }

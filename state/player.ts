@@ -46,7 +46,7 @@ export function createPlayer({
 
   function restartClock(frame: number): void {
     origin = { frame, time: clock.getMonotonicTime() };
-    if (frame !== frame$.peek()) frame$.set(frame);
+    frame$.set(frame);
   }
 
   function handleTick(timestamp: number): void {

@@ -21,7 +21,9 @@ export function createSnapshot<T>(initialValue: T): Snapshot<T> {
   return {
     get: () => holder$.get().value as T,
     peek: () => holder$.peek().value as T,
-    set: (value) => holder$.set(ObservableHint.opaque({ value })),
+    set: (value) => {
+      if (value !== holder$.peek().value) holder$.set(ObservableHint.opaque({ value }));
+    },
     onChange: (listener) => holder$.onChange(() => listener(holder$.peek().value as T)),
   };
 }

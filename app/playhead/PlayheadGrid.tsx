@@ -1,35 +1,27 @@
-import { useValue } from '@legendapp/state/react';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 
 import { Grid } from '@/components/grid/Grid';
+import { useGridContext } from '@/components/grid/gridContext';
 import type { GridTarget } from '@/components/grid/gridLayout';
 import { useGridController } from '@/components/grid/useGridController';
 import { createStylesHook } from '@/components/themeContext';
-import { usePlayheadRowStyle } from '@/components/worklets/animatedStyles';
+import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
 import type { FrameRate } from '@/domain/records';
 import type { Sheet } from '@/domain/sheet';
 import type { Player } from '@/state/player';
 
 const ROW_ACTIONS = [{ name: 'activate', label: 'Move the playhead here' }];
 
-interface PlayheadRowProps {
-  sharedFrame: SharedValue<number>;
-  rowHeight: number;
-  anchorY: number;
-  /** The greatest scroll offset that the row compensates for; 0 for a row that scrolls itself. */
-  maxScrollY: number;
-}
-
-function PlayheadRow({
-  sharedFrame,
-  rowHeight,
-  anchorY,
-  maxScrollY,
-}: PlayheadRowProps): ReactElement {
+function PlayheadRow({ sharedFrame }: { sharedFrame: SharedValue<number> }): ReactElement {
   const styles = useStyles();
-  const positionStyle = usePlayheadRowStyle(sharedFrame, rowHeight, anchorY, maxScrollY);
+  const { rowCount, rowHeight } = useGridContext().layout;
+  const positionStyle = useInterpolatedStyle(
+    sharedFrame,
+    'translateY',
+    [1, rowCount + 1],
+    [0, rowCount * rowHeight],
+  );
   return (
     <Animated.View
       testID="playhead-row"
@@ -45,34 +37,38 @@ interface PlayheadGridProps {
   sharedFrame: SharedValue<number>;
 }
 
-/** The grid, scrolled so that the current frame stays near the middle of the viewport. */
+/**
+ * The grid, following the current frame. While paused it keeps that row in the middle. During
+ * playback it scrolls by whole viewports, because rows that moved on every frame could not be read.
+ */
 export function PlayheadGrid({ sheet, fps, player, sharedFrame }: PlayheadGridProps): ReactElement {
   const [isGutterWide, setIsGutterWide] = useState(false);
-  const isPlaying = useValue(player.isPlaying$.get);
   const grid = useGridController({
     rowCount: sheet.scene.lengthFrames,
     columnCount: sheet.columns.length,
     isGutterWide,
     bottomInset: 0,
   });
-  const { scrollToOffset, viewportHeight } = grid;
-  const { rowHeight, rowCount } = grid.layout;
-  const anchorY = Math.max(Math.floor((viewportHeight / rowHeight - 1) / 2), 0) * rowHeight;
+  const { scrollToOffset, scrollY$, viewportHeight } = grid;
+  const { rowHeight } = grid.layout;
 
   useEffect(() => {
-    const followFrame = (frame: number): void => scrollToOffset((frame - 1) * rowHeight - anchorY);
+    function followFrame(frame: number): void {
+      const rowTop = (frame - 1) * rowHeight;
+      const viewportY = Math.round(rowTop - scrollY$.peek());
+      const middleRowIndex = Math.max(Math.floor((viewportHeight / rowHeight - 1) / 2), 0);
+      if (!player.isPlaying$.peek()) scrollToOffset(rowTop - middleRowIndex * rowHeight);
+      else if (viewportY < 0 || viewportY + rowHeight > viewportHeight) scrollToOffset(rowTop);
+    }
     followFrame(player.frame$.peek());
     return player.frame$.onChange(followFrame);
-  }, [anchorY, player, rowHeight, scrollToOffset, viewportHeight]);
+  }, [player, rowHeight, scrollToOffset, scrollY$, viewportHeight]);
 
   function handleTap(target: GridTarget): void {
     if (target.area === 'gutter') setIsGutterWide(!isGutterWide);
     else player.seekToFrame(target.frame);
   }
 
-  // Scrolling and the highlight can reach the screen a frame apart. During playback the highlight
-  // is therefore fixed to the viewport, where it cannot jitter, and a touch pauses.
-  const rowProps = { sharedFrame, rowHeight, anchorY };
   return (
     <Grid
       sheet={sheet}
@@ -81,22 +77,8 @@ export function PlayheadGrid({ sheet, fps, player, sharedFrame }: PlayheadGridPr
       onTap={handleTap}
       rowActions={ROW_ACTIONS}
       onRowAction={player.seekToFrame}
-      rowOverlay={!isPlaying && <PlayheadRow {...rowProps} maxScrollY={0} />}
-    >
-      {isPlaying && (
-        <Pressable
-          accessible={false}
-          tabIndex={-1}
-          onPressIn={player.pausePlayback}
-          style={StyleSheet.absoluteFill}
-        >
-          <PlayheadRow
-            {...rowProps}
-            maxScrollY={Math.max(rowCount * rowHeight - viewportHeight, 0)}
-          />
-        </Pressable>
-      )}
-    </Grid>
+      rowOverlay={<PlayheadRow sharedFrame={sharedFrame} />}
+    />
   );
 }
 

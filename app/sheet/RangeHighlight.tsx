@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { SheetHighlight } from '@/app/navigation/routes';
 import { ColumnRangeView } from '@/components/grid/ColumnRangeView';
+import { ColumnViewport } from '@/components/grid/ColumnViewport';
 import { useGridContext } from '@/components/grid/gridContext';
 import { getRangeBounds } from '@/components/grid/gridLayout';
 import type { GridController } from '@/components/grid/useGridController';
@@ -21,11 +22,11 @@ export function RangeHighlight({
   grid: GridController;
 }): ReactElement | null {
   const styles = useStyles();
-  const { sheet, layout } = useGridContext();
+  const { columns, layout } = useGridContext();
   const [expiredHighlight, setExpiredHighlight] = useState<SheetHighlight | null>(null);
 
   const revealHighlight = useStableCallback(({ startFrame, columnId }: SheetHighlight) => {
-    const columnIndex = sheet.columns.findIndex(({ id }) => id === columnId);
+    const columnIndex = columns.findIndex(({ id }) => id === columnId);
     grid.scrollToFrame(startFrame);
     if (columnIndex >= 0) grid.revealColumn(columnIndex);
   });
@@ -45,12 +46,14 @@ export function RangeHighlight({
       />
     );
   return (
-    <ColumnRangeView
-      testID="range-highlight"
-      columnId={highlight.columnId}
-      range={highlight}
-      style={styles.highlight}
-    />
+    <ColumnViewport>
+      <ColumnRangeView
+        testID="range-highlight"
+        columnId={highlight.columnId}
+        range={highlight}
+        style={styles.highlight}
+      />
+    </ColumnViewport>
   );
 }
 

@@ -6,9 +6,11 @@ import type { OpenSheet } from '@/app/navigation/SheetLoader';
 import { DockLayout } from '@/components/DockedPanel';
 import { useFloatingBarInset } from '@/components/FloatingBar';
 import { Grid } from '@/components/grid/Grid';
+import { ROWS_PER_BLOCK } from '@/components/grid/gridLayout';
 import { useGridController } from '@/components/grid/useGridController';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { countDiagnostics } from '@/domain/diagnostics';
+import type { Sheet } from '@/domain/sheet';
 import { getLastUsedFrame } from '@/domain/sheetQueries';
 import { useStores } from '@/state/contexts';
 
@@ -32,6 +34,15 @@ import { useSheetTools } from './useSheetTools';
 
 /** The space between the last row and a docked panel, in which toasts appear. */
 const PANEL_INSET = 60;
+const SPARE_ROW_STEP = 2 * ROWS_PER_BLOCK;
+
+/** A keypad cursor past the scene's end gets spare rows in steps, so that entries do not resize the grid. */
+function countRows(sheet: Sheet, cursorFrame = 0): number {
+  const lastFrame = Math.max(getLastUsedFrame(sheet), cursorFrame);
+  return cursorFrame > sheet.scene.lengthFrames
+    ? Math.ceil(lastFrame / SPARE_ROW_STEP) * SPARE_ROW_STEP
+    : lastFrame;
+}
 
 export function SheetEditor({
   sheet,
@@ -46,10 +57,7 @@ export function SheetEditor({
   const { activeTool, keypadTool, selectionTool } = tools;
   const [isGutterWide, toggleGutterWidth] = useReducer((isWide: boolean) => !isWide, false);
 
-  // The keypad's cursor can be one row past the last used frame.
-  const rowCount = useValue(() =>
-    Math.max(getLastUsedFrame(sheet), keypadTool.keypad$.get()?.frame ?? 0),
-  );
+  const rowCount = useValue(() => countRows(sheet, keypadTool.keypad$.get()?.frame));
   const grid = useGridController({
     rowCount,
     columnCount: columns.length,
@@ -70,12 +78,16 @@ export function SheetEditor({
   useEffect(() => toastStore.dismissUndoToast, [toastStore]);
 
   const hasColumns = columns.length > 0;
-  const rowOverlay = (
+  const columnOverlay = (
     <>
-      {highlight && <RangeHighlight highlight={highlight} grid={grid} />}
       {activeTool === 'keypad' && <KeypadCursor tool={keypadTool} grid={grid} />}
       {activeTool === 'selection' && <SelectionOutline tool={selectionTool} />}
     </>
+  );
+  const viewportOverlay = hasColumns ? (
+    activeTool === 'selection' && <SelectionHandles tool={selectionTool} grid={grid} drag={drag} />
+  ) : (
+    <EmptySheetPrompt grid={grid} onAddColumn={overlays.openNewColumnForm} />
   );
 
   return (
@@ -97,14 +109,11 @@ export function SheetEditor({
           onAddColumn={overlays.openNewColumnForm}
           onPressColumn={overlays.openColumnMenu}
           onAddMarker={overlays.openNewMarkerForm}
-          rowOverlay={rowOverlay}
-        >
-          {!hasColumns && <EmptySheetPrompt grid={grid} onAddColumn={overlays.openNewColumnForm} />}
-          {activeTool === 'selection' && (
-            <SelectionHandles tool={selectionTool} grid={grid} drag={drag} />
-          )}
-        </Grid>
-        {activeTool === 'keypad' && <KeypadPanel sheet={sheet} tool={keypadTool} />}
+          rowOverlay={highlight && <RangeHighlight highlight={highlight} grid={grid} />}
+          columnOverlay={columnOverlay}
+          viewportOverlay={viewportOverlay}
+        />
+        {activeTool === 'keypad' && <KeypadPanel columns={columns} tool={keypadTool} />}
         {activeTool === 'selection' && (
           <SelectionPanel sheet={sheet} fps={project.fps} tool={selectionTool} />
         )}

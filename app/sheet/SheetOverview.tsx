@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
@@ -55,15 +55,22 @@ export function SheetOverview({
   const styles = useStyles();
   const { rowCount, rowHeight } = grid.layout;
   const overview = useMemo(() => computeOverview(sheet, rowCount), [rowCount, sheet]);
+  const centreFrame = useCallback(
+    (frame: number) =>
+      grid.scrollToOffset(frame * rowHeight - (grid.viewportHeight - grid.bottomInset) / 2),
+    [grid, rowHeight],
+  );
+  const renderOutline = useCallback(
+    (laneWidth: number) => <ViewportOutline grid={grid} laneWidth={laneWidth} />,
+    [grid],
+  );
   return (
     <View aria-hidden style={styles.container}>
       <FrameScrubber
         overview={overview}
         trackHeight={TRACK_HEIGHT}
-        onScrub={(frame) =>
-          grid.scrollToOffset(frame * rowHeight - (grid.viewportHeight - grid.bottomInset) / 2)
-        }
-        renderThumb={(laneWidth) => <ViewportOutline grid={grid} laneWidth={laneWidth} />}
+        onScrub={centreFrame}
+        renderThumb={renderOutline}
       />
     </View>
   );

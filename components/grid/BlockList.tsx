@@ -1,6 +1,6 @@
 import { LegendList } from '@legendapp/list/react-native';
 import { memo, type ReactElement, useMemo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { countFrames } from '@/domain/frameRange';
 
@@ -8,6 +8,8 @@ import { GridBlock } from './GridBlock';
 import { getBlockRange, listBlockEndFrames, ROWS_PER_BLOCK } from './gridLayout';
 import { RowOverlay } from './RowOverlay';
 import type { GridController } from './useGridController';
+
+const OVERSCAN_ROW_COUNT = 6;
 
 interface BlockListProps extends Pick<GridController, 'listRef' | 'bottomInset'> {
   rowCount: number;
@@ -28,7 +30,6 @@ export const BlockList = memo(function BlockList({
   onScroll,
   onMomentumChange,
 }: BlockListProps): ReactElement {
-  const { width, height } = useWindowDimensions();
   const blockEndFrames = useMemo(() => listBlockEndFrames(rowCount), [rowCount]);
   return (
     <LegendList
@@ -39,8 +40,7 @@ export const BlockList = memo(function BlockList({
       keyExtractor={String}
       getFixedItemSize={(endFrame) => countFrames(getBlockRange(endFrame)) * rowHeight}
       estimatedItemSize={ROWS_PER_BLOCK * rowHeight}
-      estimatedListSize={{ width, height }}
-      drawDistance={ROWS_PER_BLOCK * rowHeight}
+      drawDistance={OVERSCAN_ROW_COUNT * rowHeight}
       recycleItems
       maintainVisibleContentPosition={false}
       ListHeaderComponent={RowOverlay}

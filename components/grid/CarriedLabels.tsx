@@ -11,7 +11,7 @@ import type { ReadonlySnapshot } from '@/state/snapshot';
 import { ColumnViewport } from './ColumnViewport';
 import { SPAN_INSET_X } from './ExposureSpan';
 import { fitFontSize, LABEL_METRICS } from './fitFontSize';
-import { useGridContext } from './gridContext';
+import { useGridContext, useGridSheet } from './gridContext';
 import { getFirstVisibleFrame } from './gridLayout';
 
 /** Short enough not to cover the label of a row that is half a row below the top. */
@@ -54,38 +54,45 @@ const CarriedLabel = memo(function CarriedLabel({
   );
 });
 
-/** Shows, in parentheses at the top of the viewport, the label of each hold that began above it. */
-export const CarriedLabels = memo(function CarriedLabels({
-  scrollY$,
-}: {
+interface CarriedLabelsProps {
   scrollY$: ReadonlySnapshot<number>;
-}): ReactElement {
+}
+
+function CarriedLabelRow({
+  scrollY$,
+  height,
+}: CarriedLabelsProps & { height: number }): ReactElement[] {
+  const sheet = useGridSheet();
+  const { layout, renderedColumns } = useGridContext();
+  const topFrame = useValue(() => getFirstVisibleFrame(scrollY$.get(), layout.rowHeight));
+  return renderedColumns.map(({ column, left }) => {
+    const exposure = findTopExposure(getColumnExposures(sheet, column.id), topFrame);
+    const label = exposure && exposure.startFrame < topFrame ? exposure.label : null;
+    return (
+      <CarriedLabel
+        key={column.id}
+        label={label}
+        colour={column.colour}
+        left={left + SPAN_INSET_X}
+        width={layout.columnWidth - 2 * SPAN_INSET_X}
+        height={height}
+      />
+    );
+  });
+}
+
+/** Shows, in parentheses at the top of the viewport, the label of each hold that began above it. */
+export function CarriedLabels({ scrollY$ }: CarriedLabelsProps): ReactElement {
   const styles = useStyles();
-  const { sheet, layout, renderedColumns } = useGridContext();
-  const { rowHeight, columnWidth } = layout;
-  const topFrame = useValue(() => getFirstVisibleFrame(scrollY$.get(), rowHeight));
-  const height = Math.round(rowHeight * HEIGHT_RATIO);
+  const height = Math.round(useGridContext().layout.rowHeight * HEIGHT_RATIO);
   return (
     <View aria-hidden style={[styles.row, { height }]}>
       <ColumnViewport>
-        {renderedColumns.map(({ column, left }) => {
-          const exposure = findTopExposure(getColumnExposures(sheet, column.id), topFrame);
-          const label = exposure && exposure.startFrame < topFrame ? exposure.label : null;
-          return (
-            <CarriedLabel
-              key={column.id}
-              label={label}
-              colour={column.colour}
-              left={left + SPAN_INSET_X}
-              width={columnWidth - 2 * SPAN_INSET_X}
-              height={height}
-            />
-          );
-        })}
+        <CarriedLabelRow scrollY$={scrollY$} height={height} />
       </ColumnViewport>
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook(({ colours }) => ({
   row: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

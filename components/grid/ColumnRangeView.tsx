@@ -3,7 +3,6 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import type { FrameRange } from '@/domain/frameRange';
 
-import { ColumnViewport } from './ColumnViewport';
 import { useGridContext } from './gridContext';
 import { getRangeBounds } from './gridLayout';
 
@@ -12,27 +11,25 @@ interface ColumnRangeViewProps extends ViewProps {
   range: FrameRange;
 }
 
-/** A view in the grid's row overlay that covers `range` of one column. */
+/** A view in the grid's column overlay that covers `range` of one column. */
 export function ColumnRangeView({
   columnId,
   range,
   style,
   ...viewProps
 }: ColumnRangeViewProps): ReactElement {
-  const { sheet, layout } = useGridContext();
-  const left = sheet.columns.findIndex(({ id }) => id === columnId) * layout.columnWidth;
+  const { columns, layout } = useGridContext();
+  const left = columns.findIndex(({ id }) => id === columnId) * layout.columnWidth;
   return (
-    <ColumnViewport>
-      <View
-        style={[
-          styles.range,
-          { left, width: layout.columnWidth },
-          getRangeBounds(range, layout.rowHeight),
-          style,
-        ]}
-        {...viewProps}
-      />
-    </ColumnViewport>
+    <View
+      style={[
+        styles.range,
+        { left, width: layout.columnWidth },
+        getRangeBounds(range, layout.rowHeight),
+        style,
+      ]}
+      {...viewProps}
+    />
   );
 }
 

@@ -1,72 +1,49 @@
-import { type PropsWithChildren, type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, type GestureType } from 'react-native-gesture-handler';
 
+import { useStableCallback } from '@/components/hooks/useStableCallback';
 import { createStylesHook } from '@/components/themeContext';
 import { useStepIndex } from '@/components/worklets/animatedStyles';
 import { createHorizontalScrollGesture } from '@/components/worklets/gestures';
 import { RADII } from '@/constants/tokens';
 import type { Column } from '@/domain/records';
+import type { Sheet } from '@/domain/sheet';
 
 import { BlockList } from './BlockList';
 import { CarriedLabels } from './CarriedLabels';
 import { ColumnScrollCues } from './ColumnScrollCues';
-import { GridContext, type GridContextValue, RowOverlayContext } from './gridContext';
+import {
+  GridContext,
+  type GridContextValue,
+  type GridOverlays,
+  GridOverlaysContext,
+  GridSheetContext,
+} from './gridContext';
 import { GridHeader, type GridHeaderHandlers } from './GridHeader';
 import type { GridTarget } from './gridLayout';
+import { OverlayOutlet } from './RowOverlay';
 import type { GridController } from './useGridController';
 import { useGridGesture } from './useGridGesture';
 
-/** The rendered window moves in steps of this many columns, and overscans by one step each side. */
-const COLUMNS_PER_STEP = 2;
+/** Columns rendered on each side of the viewport. */
+const OVERSCAN_COLUMN_COUNT = 1;
 
-interface GridProps
-  extends
-    PropsWithChildren,
-    GridHeaderHandlers,
-    Pick<GridContextValue, 'sheet' | 'fps' | 'rowActions' | 'onRowAction'> {
+interface GridBodyProps extends GridHeaderHandlers {
   controller: GridController;
   onTap: (target: GridTarget) => void;
   /** Raced against the grid's own gestures. Points are relative to the rows' viewport. */
   extraGestures?: readonly GestureType[];
-  /** Drawn over the rows and scrolled with them. `children` are fixed to the viewport instead. */
-  rowOverlay?: ReactNode;
 }
 
-function useRenderedColumns(
-  columns: readonly Column[],
-  { layout, scrollX }: GridController,
-): GridContextValue['renderedColumns'] {
-  const { columnWidth, columnViewportWidth } = layout;
-  const stepIndex = useStepIndex(scrollX, COLUMNS_PER_STEP * columnWidth);
-  const startIndex = Math.max(stepIndex - 1, 0) * COLUMNS_PER_STEP;
-  const endIndex =
-    (stepIndex + 2) * COLUMNS_PER_STEP + Math.ceil(columnViewportWidth / columnWidth);
-  return useMemo(
-    () =>
-      columns
-        .slice(startIndex, endIndex)
-        .map((column, offset) => ({ column, left: (startIndex + offset) * columnWidth })),
-    [columns, columnWidth, endIndex, startIndex],
-  );
-}
-
-/** The exposure sheet. Only the blocks and columns near the viewport are rendered. */
-export function Grid({
-  sheet,
-  fps,
+const GridBody = memo(function GridBody({
   controller,
   onTap,
   extraGestures,
-  rowActions,
-  onRowAction,
-  rowOverlay,
-  children,
   ...headerHandlers
-}: GridProps): ReactElement {
+}: GridBodyProps): ReactElement {
   const styles = useStyles();
   const { layout, scrollX, scrollY$, listRef, bottomInset, handleViewportLayout } = controller;
-  const renderedColumns = useRenderedColumns(sheet.columns, controller);
   const { gesture, handleScroll, handleMomentumChange } = useGridGesture(
     controller,
     onTap,
@@ -76,44 +53,102 @@ export function Grid({
     () => createHorizontalScrollGesture(scrollX, layout.maxScrollX),
     [layout.maxScrollX, scrollX],
   );
-  const context = useMemo(
-    () => ({ sheet, fps, layout, scrollX, renderedColumns, rowActions, onRowAction }),
-    [fps, layout, onRowAction, renderedColumns, rowActions, scrollX, sheet],
-  );
-
   return (
-    <GridContext value={context}>
-      <View style={styles.grid}>
-        <GestureDetector gesture={headerGesture}>
-          <View collapsable={false}>
-            <GridHeader layout={layout} renderedColumns={renderedColumns} {...headerHandlers} />
+    <View style={styles.grid}>
+      <GestureDetector gesture={headerGesture}>
+        <View collapsable={false}>
+          <GridHeader {...headerHandlers} />
+        </View>
+      </GestureDetector>
+      <View style={styles.viewport}>
+        <GestureDetector gesture={gesture} touchAction="pan-y">
+          <View
+            testID="grid-viewport"
+            collapsable={false}
+            onLayout={handleViewportLayout}
+            style={styles.viewport}
+          >
+            <BlockList
+              listRef={listRef}
+              rowCount={layout.rowCount}
+              rowHeight={layout.rowHeight}
+              bottomInset={bottomInset}
+              onScroll={handleScroll}
+              onMomentumChange={handleMomentumChange}
+            />
           </View>
         </GestureDetector>
-        <View style={styles.viewport}>
-          <GestureDetector gesture={gesture} touchAction="pan-y">
-            <View
-              testID="grid-viewport"
-              collapsable={false}
-              onLayout={handleViewportLayout}
-              style={styles.viewport}
-            >
-              <RowOverlayContext value={rowOverlay}>
-                <BlockList
-                  listRef={listRef}
-                  rowCount={layout.rowCount}
-                  rowHeight={layout.rowHeight}
-                  bottomInset={bottomInset}
-                  onScroll={handleScroll}
-                  onMomentumChange={handleMomentumChange}
-                />
-              </RowOverlayContext>
-            </View>
-          </GestureDetector>
-          <CarriedLabels scrollY$={scrollY$} />
-          {children}
-        </View>
-        {layout.maxScrollX > 0 && <ColumnScrollCues layout={layout} scrollX={scrollX} />}
+        <CarriedLabels scrollY$={scrollY$} />
+        <OverlayOutlet name="viewportOverlay" />
       </View>
+      {layout.maxScrollX > 0 && <ColumnScrollCues layout={layout} scrollX={scrollX} />}
+    </View>
+  );
+});
+
+function useRenderedColumns(
+  columns: readonly Column[],
+  { layout, scrollX }: GridController,
+): GridContextValue['renderedColumns'] {
+  const { columnWidth, columnViewportWidth } = layout;
+  const firstVisibleIndex = useStepIndex(scrollX, columnWidth);
+  const maxVisibleCount = Math.ceil(columnViewportWidth / columnWidth) + 1;
+  const startIndex = Math.max(firstVisibleIndex - OVERSCAN_COLUMN_COUNT, 0);
+  const endIndex = firstVisibleIndex + maxVisibleCount + OVERSCAN_COLUMN_COUNT;
+  return useMemo(
+    () =>
+      columns
+        .slice(startIndex, endIndex)
+        .map((column, offset) => ({ column, left: (startIndex + offset) * columnWidth })),
+    [columns, columnWidth, endIndex, startIndex],
+  );
+}
+
+interface GridProps
+  extends
+    GridBodyProps,
+    GridOverlays,
+    Pick<GridContextValue, 'fps' | 'rowActions' | 'onRowAction'> {
+  sheet: Sheet;
+}
+
+/** The exposure sheet. Only the blocks and columns near the viewport are rendered. */
+export function Grid({
+  sheet,
+  fps,
+  rowActions,
+  onRowAction,
+  rowOverlay,
+  columnOverlay,
+  viewportOverlay,
+  onTap,
+  ...bodyProps
+}: GridProps): ReactElement {
+  const { layout, scrollX } = bodyProps.controller;
+  const { columns } = sheet;
+  const { lengthFrames } = sheet.scene;
+  const renderedColumns = useRenderedColumns(columns, bodyProps.controller);
+  const handleTap = useStableCallback(onTap);
+  const context = useMemo(
+    () => ({
+      fps,
+      lengthFrames,
+      columns,
+      layout,
+      scrollX,
+      renderedColumns,
+      rowActions,
+      onRowAction,
+    }),
+    [columns, fps, layout, lengthFrames, onRowAction, renderedColumns, rowActions, scrollX],
+  );
+  return (
+    <GridContext value={context}>
+      <GridSheetContext value={sheet}>
+        <GridOverlaysContext value={{ rowOverlay, columnOverlay, viewportOverlay }}>
+          <GridBody {...bodyProps} onTap={handleTap} />
+        </GridOverlaysContext>
+      </GridSheetContext>
     </GridContext>
   );
 }

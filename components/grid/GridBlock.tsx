@@ -3,21 +3,33 @@ import { View } from 'react-native';
 
 import { createStylesHook } from '@/components/themeContext';
 import { countFrames } from '@/domain/frameRange';
-import { getColumnExposures } from '@/domain/sheet';
+import { getColumnExposures, type Sheet } from '@/domain/sheet';
 
 import { ColumnCells } from './ColumnCells';
 import { ColumnViewport } from './ColumnViewport';
 import { describeRows } from './describeRows';
-import { useGridContext } from './gridContext';
+import { useGridContext, useGridSheet } from './gridContext';
 import { getBlockRange } from './gridLayout';
 import { GutterCells } from './GutterCells';
+import { hasSameRows } from './hasSameRows';
 import { PastEndHatching } from './PastEndHatching';
 import { RulerRow } from './RulerRow';
 
-/** One item of the grid's list: up to `ROWS_PER_BLOCK` rows. */
-export const GridBlock = memo(function GridBlock({ endFrame }: { endFrame: number }): ReactElement {
+interface BlockRowsProps {
+  sheet: Sheet;
+  endFrame: number;
+}
+
+function areBlockPropsEqual(previous: BlockRowsProps, next: BlockRowsProps): boolean {
+  return (
+    previous.endFrame === next.endFrame &&
+    hasSameRows(previous.sheet, next.sheet, getBlockRange(next.endFrame))
+  );
+}
+
+const BlockRows = memo(function BlockRows({ sheet, endFrame }: BlockRowsProps): ReactElement {
   const styles = useStyles();
-  const { sheet, fps, layout, renderedColumns, rowActions, onRowAction } = useGridContext();
+  const { fps, layout, renderedColumns, rowActions, onRowAction } = useGridContext();
   const { rowHeight } = layout;
   const range = getBlockRange(endFrame);
   const rowCount = countFrames(range);
@@ -63,7 +75,12 @@ export const GridBlock = memo(function GridBlock({ endFrame }: { endFrame: numbe
       </View>
     </View>
   );
-});
+}, areBlockPropsEqual);
+
+/** One item of the grid's list: the rows of the block that ends on `endFrame`. */
+export function GridBlock({ endFrame }: { endFrame: number }): ReactElement {
+  return <BlockRows sheet={useGridSheet()} endFrame={endFrame} />;
+}
 
 const useStyles = createStylesHook(({ colours }) => ({
   cells: { position: 'absolute', inset: 0, pointerEvents: 'none' },

@@ -11,7 +11,7 @@ import type { Column } from '@/domain/records';
 
 import { ColumnViewport } from './ColumnViewport';
 import { fitFontSize } from './fitFontSize';
-import type { GridContextValue } from './gridContext';
+import { useGridContext } from './gridContext';
 import { GRID_HEADER_HEIGHT } from './gridLayout';
 
 const NAME_METRICS = { characterWidth: 0.62, minFontSize: 9, maxFontSize: 12 };
@@ -66,15 +66,12 @@ const ColumnHeader = memo(function ColumnHeader({
   );
 });
 
-type GridHeaderProps = GridHeaderHandlers & Pick<GridContextValue, 'layout' | 'renderedColumns'>;
-
-export const GridHeader = memo(function GridHeader({
-  layout,
-  renderedColumns,
+export function GridHeader({
   onAddColumn,
   onPressColumn,
   onAddMarker,
-}: GridHeaderProps): ReactElement {
+}: GridHeaderHandlers): ReactElement {
+  const { layout, renderedColumns } = useGridContext();
   const styles = useStyles();
   const { colours } = useTheme();
   const renderTitle = (title: string): ReactElement => (
@@ -124,7 +121,7 @@ export const GridHeader = memo(function GridHeader({
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createStylesHook(({ colours }) => ({
   header: {

@@ -1,18 +1,22 @@
-import { type ReactElement, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { createStylesHook, useTheme } from '@/components/themeContext';
 import { RADII, SPACING } from '@/constants/tokens';
 
-import { RowOverlayContext, useGridContext } from './gridContext';
+import { ColumnViewport } from './ColumnViewport';
+import { type GridOverlays, GridOverlaysContext, useGridContext } from './gridContext';
+
+export function OverlayOutlet({ name }: { name: keyof GridOverlays }): ReactNode {
+  return useContext(GridOverlaysContext)[name];
+}
 
 /** A layer that scrolls with the rows and covers all of them. Its origin is the top of frame 1. */
 export function RowOverlay(): ReactElement {
   const styles = useStyles();
   const { getPaletteTone } = useTheme();
-  const { sheet, layout } = useGridContext();
-  const { lengthFrames } = sheet.scene;
+  const { lengthFrames, layout } = useGridContext();
   return (
     <View style={styles.origin}>
       <View aria-hidden style={[styles.layer, { height: layout.rowCount * layout.rowHeight }]}>
@@ -29,7 +33,10 @@ export function RowOverlay(): ReactElement {
             </View>
           </View>
         )}
-        {useContext(RowOverlayContext)}
+        <OverlayOutlet name="rowOverlay" />
+        <ColumnViewport>
+          <OverlayOutlet name="columnOverlay" />
+        </ColumnViewport>
       </View>
     </View>
   );

@@ -1,3 +1,5 @@
+// The grid's inputs are split by how often they change, so that an edit or a moved cursor renders
+// only the views that show it.
 import { createContext, type ReactNode } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
@@ -14,8 +16,9 @@ export interface RowAction {
 }
 
 export interface GridContextValue {
-  sheet: Sheet;
   fps: FrameRate;
+  lengthFrames: number;
+  columns: readonly Column[];
   layout: GridLayout;
   scrollX: SharedValue<number>;
   /** The columns in or near the viewport. The others are not rendered. */
@@ -24,8 +27,15 @@ export interface GridContextValue {
   onRowAction?: (frame: number, actionName: string) => void;
 }
 
-/** Blocks read the sheet from here, so that an edit does not re-render the list that holds them. */
-export const [GridContext, useGridContext] = createRequiredContext<GridContextValue>('GridContext');
+export interface GridOverlays {
+  /** Drawn over the rows and scrolled with them. Its origin is the top of frame 1. */
+  rowOverlay?: ReactNode;
+  /** Like `rowOverlay`, but also scrolled and clipped with the columns. */
+  columnOverlay?: ReactNode;
+  /** Fixed over the rows' viewport. Unlike the others, it can take touches. */
+  viewportOverlay?: ReactNode;
+}
 
-/** Separate from `GridContext`, so that moving a cursor re-renders no block. */
-export const RowOverlayContext = createContext<ReactNode>(null);
+export const [GridContext, useGridContext] = createRequiredContext<GridContextValue>('GridContext');
+export const [GridSheetContext, useGridSheet] = createRequiredContext<Sheet>('GridSheetContext');
+export const GridOverlaysContext = createContext<GridOverlays>({});

@@ -113,20 +113,36 @@ export function useGridController({
     if (offset !== currentOffset) scrollX.set(withTiming(offset));
   });
 
-  return {
-    layout,
-    bottomInset,
-    viewportHeight,
-    scrollX,
-    scrollY$,
-    listRef,
-    handleViewportLayout,
-    handleScroll: scrollY$.set,
-    findTarget,
-    getTopFrame,
-    scrollToOffset,
-    scrollToFrame,
-    revealFrame,
-    revealColumn,
-  };
+  return useMemo(
+    () => ({
+      layout,
+      bottomInset,
+      viewportHeight,
+      scrollX,
+      scrollY$,
+      listRef,
+      handleViewportLayout,
+      handleScroll: scrollY$.set,
+      findTarget,
+      getTopFrame,
+      scrollToOffset,
+      scrollToFrame,
+      revealFrame,
+      revealColumn,
+    }),
+    [
+      layout,
+      bottomInset,
+      viewportHeight,
+      scrollX,
+      scrollY$,
+      handleViewportLayout,
+      findTarget,
+      getTopFrame,
+      scrollToOffset,
+      scrollToFrame,
+      revealFrame,
+      revealColumn,
+    ],
+  );
 }

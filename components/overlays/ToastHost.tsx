@@ -5,12 +5,11 @@ import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { AppText } from '@/components/AppText';
 import { useFloatingBarInset } from '@/components/FloatingBar';
-import { useDelayedFlag } from '@/components/hooks/useDelayedFlag';
 import { Icon } from '@/components/Icon';
 import { createStylesHook, useTheme } from '@/components/themeContext';
 import { Touchable } from '@/components/Touchable';
 import { getTheme } from '@/constants/theme';
-import { DURATIONS_MS, RADII, SIZES, SPACING } from '@/constants/tokens';
+import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { useServices, useStores } from '@/state/contexts';
 import type { Toast } from '@/state/toastStore';
 
@@ -42,10 +41,7 @@ export function ToastHost(): ReactElement | null {
   const { accent, colours } = getTheme(true, useTheme().accentName);
   const { toastStore, libraryStore } = useStores();
   const timedToast = useTimedToast();
-  const isSaving = useDelayedFlag(
-    useValue(libraryStore.isEditing$.get),
-    DURATIONS_MS.progressDelay,
-  );
+  const isSaving = useValue(libraryStore.isEditSlow$.get);
   const panelHeight = useValue(toastStore.panelHeight$.get);
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const bottom = Math.max(useFloatingBarInset(), panelHeight + keyboardHeight + SPACING.md);

@@ -33,20 +33,6 @@ export function useHorizontalScrollStyle(scrollX: SharedValue<number>): Animated
   return useAnimatedStyle<ViewStyle>(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 }
 
-/** Moves a view to the row of `frame`, in a grid that scrolls that row to `anchorY` where it can. */
-export function usePlayheadRowStyle(
-  frame: SharedValue<number>,
-  rowHeight: number,
-  anchorY: number,
-  maxScrollY: number,
-): AnimatedViewStyle {
-  return useAnimatedStyle<ViewStyle>(() => {
-    const rowTop = (frame.get() - 1) * rowHeight;
-    const scrollY = Math.min(Math.max(rowTop - anchorY, 0), maxScrollY);
-    return { transform: [{ translateY: rowTop - scrollY }] };
-  });
-}
-
 /** Returns `floor(source / stepSize)`, and re-renders only when that index changes. */
 export function useStepIndex(source: SharedValue<number>, stepSize: number): number {
   const [stepIndex, setStepIndex] = useState(0);

@@ -53,7 +53,7 @@ it('re-renders no grid block on a tick', async () => {
   const { advanceTime } = await startPlayback();
   // A block that renders gives its root view a new props object.
   const listBlockOutputs = () =>
-    screen.UNSAFE_getAllByType(GridBlock.type).map((block) => block.children[0].props);
+    screen.UNSAFE_getAllByType(GridBlock).map((block) => block.findByType('View').props);
   const outputsBeforeTick = listBlockOutputs();
 
   advanceTime(42);

@@ -11,7 +11,7 @@ import type { KeypadTool } from '@/state/keypadTool';
 
 const BORDER_WIDTH = 2;
 
-/** A row overlay that shows the next label in the cursor's cell, and keeps that cell in view. */
+/** A column overlay that shows the next label in the cursor's cell, and keeps that cell in view. */
 export function KeypadCursor({
   tool,
   grid,
@@ -21,11 +21,11 @@ export function KeypadCursor({
 }): ReactElement | null {
   const styles = useStyles();
   const { colours } = useTheme();
-  const { sheet, layout } = useGridContext();
+  const { columns, layout } = useGridContext();
   const { revealFrame, revealColumn, viewportHeight } = grid;
   const state = useValue(tool.keypad$.get);
   const frame = state?.frame;
-  const columnIndex = sheet.columns.findIndex(({ id }) => id === state?.columnId);
+  const columnIndex = columns.findIndex(({ id }) => id === state?.columnId);
 
   useEffect(() => {
     if (frame === undefined || columnIndex < 0) return;

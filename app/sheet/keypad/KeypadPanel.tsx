@@ -10,29 +10,23 @@ import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { PillButton } from '@/components/PillButton';
 import { Stepper } from '@/components/Stepper';
 import { createStylesHook, useTheme } from '@/components/themeContext';
-import {
-  cycleCountStep,
-  getShownLabel,
-  type KeypadState,
-  stepLabel,
-  toggleBlank,
-} from '@/domain/keypad';
-import { getColumnExposures, type Sheet } from '@/domain/sheet';
+import { cycleCountStep, getShownLabel, stepLabel, toggleBlank } from '@/domain/keypad';
+import type { Column } from '@/domain/records';
 import type { KeypadTool } from '@/state/keypadTool';
 
 import { DigitKeys, LengthKeys } from './KeypadKeys';
 import { LetterEntry } from './LetterEntry';
 
 const LABEL_WIDTH = 48;
+/** The most characters of a column's name and a frame number that share the header's first line. */
+const MAX_ONE_LINE_LENGTH = 7;
 
-const EntryOptions = memo(function EntryOptions({
-  tool,
-  countStep,
-  isBlankNext,
-}: Pick<KeypadState, 'countStep' | 'isBlankNext'> & { tool: KeypadTool }): ReactElement {
+function EntryOptions({ tool }: { tool: KeypadTool }): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const { isNarrow, isLandscape } = useScreenShape();
+  const countStep = useValue(() => tool.keypad$.get()?.countStep);
+  const isBlankNext = useValue(() => tool.keypad$.get()?.isBlankNext);
   return (
     <View style={styles.options}>
       <AppText
@@ -56,64 +50,81 @@ const EntryOptions = memo(function EntryOptions({
       />
     </View>
   );
-});
+}
 
-export function KeypadPanel({
-  sheet,
-  tool,
-}: {
-  sheet: Sheet;
-  tool: KeypadTool;
-}): ReactElement | null {
+function ShownLabel({ tool }: { tool: KeypadTool }): ReactElement {
   const styles = useStyles();
-  const { isNarrow } = useScreenShape();
   const state = useValue(tool.keypad$.get);
-  const [isTypingLetters, toggleLetters] = useReducer((isTyping: boolean) => !isTyping, false);
-  const column = sheet.columns.find(({ id }) => id === state?.columnId);
-  if (!state || !column) return null;
-
-  const label = getShownLabel(state);
+  const label = state ? getShownLabel(state) : '';
   const fontSize = fitFontSize(label, LABEL_WIDTH, { ...LABEL_METRICS, maxFontSize: 17 });
   return (
+    <AppText
+      variant="monoValue"
+      isCentred
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={[styles.label, { fontSize }]}
+    >
+      {label}
+    </AppText>
+  );
+}
+
+const LabelStepper = memo(function LabelStepper({ tool }: { tool: KeypadTool }): ReactElement {
+  const styles = useStyles();
+  return (
+    <Stepper
+      label="label"
+      onStep={(step) => tool.updateKeypad((state) => stepLabel(state, step))}
+      style={styles.stepper}
+    >
+      <ShownLabel tool={tool} />
+    </Stepper>
+  );
+});
+
+interface KeypadPanelProps {
+  columns: readonly Column[];
+  tool: KeypadTool;
+}
+
+function KeypadHeader({ columns, tool }: KeypadPanelProps): ReactElement | null {
+  const { isNarrow } = useScreenShape();
+  const state = useValue(tool.keypad$.get);
+  const column = columns.find(({ id }) => id === state?.columnId);
+  if (!state || !column) return null;
+  const fitsOneLine = !isNarrow && `${column.name}${state.frame}`.length <= MAX_ONE_LINE_LENGTH;
+  return (
+    <PanelHeader
+      columnName={column.name}
+      position={`frame ${state.frame}`}
+      subtitle={fitsOneLine ? 'Next drawing' : undefined}
+      onDone={tool.closeKeypad}
+    >
+      <LabelStepper tool={tool} />
+    </PanelHeader>
+  );
+}
+
+/** Each part subscribes to what it shows, so an entry renders none of the keys. */
+export const KeypadPanel = memo(function KeypadPanel({
+  columns,
+  tool,
+}: KeypadPanelProps): ReactElement {
+  const [isTypingLetters, toggleLetters] = useReducer((isTyping: boolean) => !isTyping, false);
+  return (
     <DockedPanel surface="bottomSheet">
-      <PanelHeader
-        columnName={column.name}
-        position={`frame ${state.frame}`}
-        subtitle={isNarrow ? undefined : 'Next drawing'}
-        onDone={tool.closeKeypad}
-      >
-        <Stepper
-          label="label"
-          onStep={(step) => tool.updateKeypad((currentState) => stepLabel(currentState, step))}
-          style={styles.stepper}
-        >
-          <AppText
-            testID="keypad-label"
-            variant="monoValue"
-            isCentred
-            numberOfLines={1}
-            allowFontScaling={false}
-            style={[styles.label, { fontSize }]}
-          >
-            {label}
-          </AppText>
-        </Stepper>
-      </PanelHeader>
+      <KeypadHeader columns={columns} tool={tool} />
       {isTypingLetters ? (
-        <LetterEntry
-          tool={tool}
-          state={state}
-          exposures={getColumnExposures(sheet, column.id)}
-          onPressDigits={toggleLetters}
-        />
+        <LetterEntry tool={tool} onPressDigits={toggleLetters} />
       ) : (
         <DigitKeys tool={tool} onPressLetters={toggleLetters} />
       )}
-      <EntryOptions tool={tool} countStep={state.countStep} isBlankNext={state.isBlankNext} />
+      <EntryOptions tool={tool} />
       <LengthKeys tool={tool} />
     </DockedPanel>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colours }) => ({
   stepper: { backgroundColor: colours.card },

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
@@ -5,33 +6,31 @@ import { AppTextInput } from '@/components/forms/AppTextInput';
 import { PillButton } from '@/components/PillButton';
 import { createStylesHook } from '@/components/themeContext';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
-import { type KeypadState, listRecentLabels, typeLabel } from '@/domain/keypad';
+import { listRecentLabels, typeLabel } from '@/domain/keypad';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
-import type { Exposure } from '@/domain/records';
+import { getColumnExposures } from '@/domain/sheet';
 import { compareText } from '@/domain/text';
+import { useStores } from '@/state/contexts';
 import type { KeypadTool } from '@/state/keypadTool';
 
 interface LetterEntryProps {
   tool: KeypadTool;
-  state: KeypadState;
-  exposures: readonly Exposure[];
   onPressDigits: () => void;
 }
 
 /** Replaces the digit keys while the system keyboard types the label. */
-export function LetterEntry({
-  tool,
-  state,
-  exposures,
-  onPressDigits,
-}: LetterEntryProps): ReactElement {
+export function LetterEntry({ tool, onPressDigits }: LetterEntryProps): ReactElement | null {
   const styles = useStyles();
+  const sheet = useValue(useStores().sheetStore.sheet$.get);
+  const state = useValue(tool.keypad$.get);
   // The input keeps its own text, because the tool applies a change only after pending edits. The
   // text belongs to one frame, so it clears when the cursor advances.
-  const [draft, setDraft] = useState({ text: '', frame: state.frame });
+  const [draft, setDraft] = useState({ text: '', frame: 0 });
+  if (!sheet || !state) return null;
+  const { columnId, frame } = state;
 
   function enterLabel(text: string): void {
-    setDraft({ text, frame: state.frame });
+    setDraft({ text, frame });
     tool.updateKeypad((currentState) => typeLabel(currentState, text));
   }
 
@@ -40,7 +39,7 @@ export function LetterEntry({
       <AppTextInput
         label="Drawing label"
         variant="monoValue"
-        value={draft.frame === state.frame ? draft.text : ''}
+        value={draft.frame === frame ? draft.text : ''}
         placeholder="Label"
         onChangeText={enterLabel}
         onSubmitEditing={onPressDigits}
@@ -58,7 +57,7 @@ export function LetterEntry({
         contentContainerStyle={styles.row}
       >
         {/* Sorted, so that a label stays under the finger from one entry to the next. */}
-        {listRecentLabels(exposures, state.frame)
+        {listRecentLabels(getColumnExposures(sheet, columnId), frame)
           .sort(compareText)
           .map((label) => (
             <PillButton

@@ -29,13 +29,13 @@ function Handle({
   selection: { columnId, range },
   edge,
 }: SelectionHandlesProps & { selection: Selection; edge: 'start' | 'end' }): ReactElement {
-  const { sheet, layout } = useGridContext();
+  const { columns, layout } = useGridContext();
   const { rowHeight, columnWidth } = layout;
   const scrollY = useValue(grid.scrollY$.get);
   const height = rowHeight * TOUCH_HEIGHT_RATIO;
   const top =
     (edge === 'start' ? range.startFrame - 1 : range.endFrame) * rowHeight - scrollY - height / 2;
-  const left = sheet.columns.findIndex(({ id }) => id === columnId) * columnWidth;
+  const left = columns.findIndex(({ id }) => id === columnId) * columnWidth;
   // The handle moves during its own drag, so the drag is measured in window coordinates.
   const originRef = useRef({ anchorFrame: 1, windowToViewportY: 0 });
 

@@ -7,7 +7,7 @@ import { createStylesHook } from '@/components/themeContext';
 import { RADII } from '@/constants/tokens';
 import type { SelectionTool } from '@/state/selectionTool';
 
-/** A row overlay that draws the selection and its handles. `SelectionHandles` takes their touches. */
+/** A column overlay that draws the selection and its handles. `SelectionHandles` takes their touches. */
 export function SelectionOutline({ tool }: { tool: SelectionTool }): ReactElement | null {
   const styles = useStyles();
   const selection = useValue(tool.selection$.get);
