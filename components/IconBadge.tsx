@@ -15,7 +15,7 @@ interface IconBadgeProps {
 
 export function IconBadge({ icon, tone, size = 32 }: IconBadgeProps): ReactElement {
   const { accent } = useTheme();
-  const { tint, solid } = tone ?? accent;
+  const { tint, graphic } = tone ?? accent;
   return (
     <View
       style={[
@@ -23,7 +23,7 @@ export function IconBadge({ icon, tone, size = 32 }: IconBadgeProps): ReactEleme
         { width: size, height: size, borderRadius: size * 0.36, backgroundColor: tint },
       ]}
     >
-      <Icon name={icon} size={Math.round(size * 0.44)} colour={solid} />
+      <Icon name={icon} size={Math.round(size * 0.44)} colour={graphic} />
     </View>
   );
 }

@@ -19,12 +19,17 @@ describe.each([false, true])('with isDark %s', (isDark) => {
   ];
   const surfaces = [colours.screen, colours.bottomSheet, colours.card, colours.grid];
 
-  it('keeps text on every tint at a contrast of 4.5', () => {
-    const contrasts = tones.flatMap(({ text, tint }) =>
-      surfaces.map((surface) => colord(text).contrast(compositeColour(tint, surface))),
+  it.each([
+    ['text', 4.5],
+    ['graphic', 3],
+  ])('keeps the %s colour on every tint at a contrast of %d', (variant, minContrast) => {
+    const contrasts = tones.flatMap((tone) =>
+      surfaces.map((surface) =>
+        colord(tone[variant]).contrast(compositeColour(tone.tint, surface)),
+      ),
     );
 
-    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(4.5);
+    expect(Math.min(...contrasts)).toBeGreaterThanOrEqual(minContrast);
   });
 
   it('keeps text on every solid colour at a contrast of 4.5', () => {

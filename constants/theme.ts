@@ -15,6 +15,9 @@ const TINT_OPACITY = 0.15;
 const MIN_TEXT_CONTRAST = 4.7;
 /** Proportions of the strong text colour to try, in order, for text on a tint. */
 const TEXT_MIX_RATIOS = [0.4, 0.5, 0.6, 0.7, 0.8];
+/** WCAG's 3, with the same margin. */
+const MIN_GRAPHIC_CONTRAST = 3.15;
+const GRAPHIC_MIX_RATIOS = [0, 0.05, 0.1, 0.15, 0.2, 0.25, 0.3, ...TEXT_MIX_RATIOS];
 
 /** The variants of one colour that the UI uses. */
 export interface Tone {
@@ -24,6 +27,8 @@ export interface Tone {
   tint: string;
   /** Readable on `tint` and on every plain surface. */
   text: string;
+  /** The colour closest to `solid` that is legible as an icon or as large text. */
+  graphic: string;
 }
 
 interface ThemeColours {
@@ -93,15 +98,17 @@ function createTone(colour: string, colours: ThemeColours): Tone {
   const tintedSurfaces = [colours.card, colours.bottomSheet].map((surface) =>
     colord(surface).mix(solid, TINT_OPACITY),
   );
-  const readableText = TEXT_MIX_RATIOS.map((ratio) => solid.mix(colours.strongText, ratio)).find(
-    (candidate) =>
-      tintedSurfaces.every((surface) => candidate.contrast(surface) >= MIN_TEXT_CONTRAST),
-  );
+  const findLegibleMix = (ratios: readonly number[], minContrast: number): string =>
+    ratios
+      .map((ratio) => solid.mix(colours.strongText, ratio))
+      .find((mix) => tintedSurfaces.every((surface) => mix.contrast(surface) >= minContrast))
+      ?.toHex() ?? colours.strongText;
   return {
     solid: solid.toHex(),
     onSolid: solid.contrast(DARK_TEXT) >= solid.contrast(WHITE) ? DARK_TEXT : WHITE,
     tint: solid.alpha(TINT_OPACITY).toRgbString(),
-    text: readableText?.toHex() ?? colours.strongText,
+    text: findLegibleMix(TEXT_MIX_RATIOS, MIN_TEXT_CONTRAST),
+    graphic: findLegibleMix(GRAPHIC_MIX_RATIOS, MIN_GRAPHIC_CONTRAST),
   };
 }
 
