@@ -5,6 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { PastEndHatching } from '@/components/grid/PastEndHatching';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
+import { useTheme } from '@/components/themeContext';
 import { RADII, SPACING } from '@/constants/tokens';
 import { BLANK_LABEL } from '@/domain/labels';
 
@@ -17,6 +18,8 @@ interface LegendEntry extends ColumnExample {
   title: string;
   description: string;
   isPastEnd?: boolean;
+  /** Drawn over the first row in the regular weight, as the grid draws it. */
+  carriedLabel?: string;
 }
 
 const LEGEND_ENTRIES: readonly LegendEntry[] = [
@@ -30,7 +33,8 @@ const LEGEND_ENTRIES: readonly LegendEntry[] = [
     title: 'Carried over',
     description: 'The hold began further up',
     colourName: 'peach',
-    holds: [{ label: '(2)', startFrame: 1, length: 2 }],
+    holds: [{ label: '', startFrame: 1, length: 2 }],
+    carriedLabel: '(2)',
   },
   {
     title: 'Key',
@@ -79,6 +83,7 @@ const LEGEND_ENTRIES: readonly LegendEntry[] = [
 ];
 
 export function NotationLegend(): ReactElement {
+  const { getPaletteTone } = useTheme();
   const { isNarrow } = useScreenShape();
   return (
     <Card style={styles.card}>
@@ -93,6 +98,17 @@ export function NotationLegend(): ReactElement {
               <PastEndHatching width={EXAMPLE_COLUMN_WIDTH} height={FRAME_COUNT * ROW_HEIGHT} />
             )}
             <ExampleColumn example={entry} frameCount={FRAME_COUNT} rowHeight={ROW_HEIGHT} />
+            {entry.carriedLabel !== undefined && (
+              <AppText
+                variant="monoSecondary"
+                colour={getPaletteTone(entry.colourName).text}
+                isCentred
+                allowFontScaling={false}
+                style={styles.carriedLabel}
+              >
+                {entry.carriedLabel}
+              </AppText>
+            )}
           </View>
           <View style={styles.texts}>
             <AppText variant="label">{entry.title}</AppText>
@@ -115,5 +131,6 @@ const styles = StyleSheet.create({
   entry: { width: '50%', flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fullWidthEntry: { width: '100%' },
   example: { borderRadius: RADII.exposure, overflow: 'hidden' },
+  carriedLabel: { position: 'absolute', top: 0, width: '100%', lineHeight: ROW_HEIGHT },
   texts: { flex: 1, paddingRight: SPACING.sm },
 });

@@ -19,7 +19,7 @@ const GESTURE_SECTIONS: readonly { title: string; gestures: readonly ListRowProp
       },
       {
         icon: 'keyboard',
-        title: 'Open Quick entry',
+        title: 'Open the keypad',
         subtitle: 'Each tap on a length key adds the next drawing and moves on.',
       },
       {

@@ -18,7 +18,7 @@ export function useProjectMenu(): (project: Project) => void {
   async function confirmAndDelete(project: Project): Promise<void> {
     const sceneCount = listProjectScenes(libraryStore.library$.peek(), project.id).length;
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${project.name}?`,
+      title: `Delete “${project.name}”?`,
       message:
         sceneCount === 0
           ? 'It has no scenes.'

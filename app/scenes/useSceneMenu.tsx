@@ -48,7 +48,7 @@ export function useSceneMenu(): (scene: Scene) => void {
       .loadSheet(scene.id)
       .then(describeContents, () => 'contents');
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${scene.name}?`,
+      title: `Delete “${scene.name}”?`,
       message: `Its ${contents} will be deleted too. This can’t be undone.`,
       confirmLabel: 'Delete',
       isDestructive: true,

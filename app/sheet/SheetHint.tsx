@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { useFloatingBarInset } from '@/components/FloatingBar';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { Icon } from '@/components/Icon';
 import { PillButton } from '@/components/PillButton';
 import { createStylesHook, useTheme } from '@/components/themeContext';
@@ -12,7 +13,7 @@ import { useSetting, useStores } from '@/state/contexts';
 
 const TIPS = [
   { icon: 'hand-pointer', text: 'Tap a cell to add a drawing' },
-  { icon: 'up-down', text: 'Press and hold to retime' },
+  { icon: 'up-down', text: 'Long-press to retime' },
   { icon: 'keyboard', text: 'Keypad: one tap per drawing' },
 ];
 
@@ -21,10 +22,11 @@ export function SheetHint(): ReactElement | null {
   const styles = useStyles();
   const { accent } = useTheme();
   const { settingsStore } = useStores();
+  const { isLandscape } = useScreenShape();
   const bottom = useFloatingBarInset();
   if (useSetting('hasSeenSheetHint')) return null;
   return (
-    <View style={[styles.area, { bottom }]}>
+    <View style={[styles.area, isLandscape && styles.cornerArea, { bottom }]}>
       <Card style={styles.card}>
         <View style={styles.tips}>
           {TIPS.map(({ icon, text }) => (
@@ -56,6 +58,7 @@ const useStyles = createStylesHook(({ shadows }) => ({
     maxWidth: SIZES.maxContentWidth,
     paddingHorizontal: 14,
   },
+  cornerArea: { right: 0, maxWidth: 390 },
   card: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -55,7 +55,7 @@ export function FormBottomSheet<Values extends FormikValues, Input>({
       !form.dirty ||
       (await requestConfirmation({
         title: 'Discard changes?',
-        message: 'What you entered here hasn’t been saved.',
+        message: 'What you entered isn’t saved yet.',
         cancelLabel: 'Keep editing',
         confirmLabel: 'Discard',
         isDestructive: true,

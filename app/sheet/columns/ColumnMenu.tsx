@@ -30,7 +30,7 @@ export function ColumnMenu({
 
   async function confirmAndDelete(): Promise<void> {
     const isConfirmed = await requestConfirmation({
-      title: `Delete ${column.name}?`,
+      title: `Delete “${column.name}”?`,
       message:
         exposureCount === 0
           ? 'It has no exposures.'

@@ -60,7 +60,7 @@ export function MarkerList({ title, markers, onSelect }: MarkerListProps): React
           <StatusMessage
             graphic="location-dot"
             title="No markers yet"
-            message="Tap + Marker, or press and hold a row on the right of the sheet."
+            message="Tap + Marker, or long-press the strip on the right of the sheet."
           />
         </BottomSheetScrollView>
       ) : (
