@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.md,
   },
-  compactContent: { gap: SPACING.xs, paddingTop: SPACING.sm },
+  compactContent: { justifyContent: 'space-around', gap: SPACING.xs, paddingTop: SPACING.sm },
 });

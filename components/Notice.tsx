@@ -28,7 +28,7 @@ export function Notice({
 }
 
 const styles = StyleSheet.create({
-  notice: { flexDirection: 'row', gap: 10, paddingHorizontal: 6 },
+  notice: { flexDirection: 'row', gap: 10 },
   icon: { paddingTop: 2 },
   message: { flex: 1 },
 });

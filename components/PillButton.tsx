@@ -62,11 +62,16 @@ export function PillButton({
 }
 
 const styles = StyleSheet.create({
-  touchArea: { minHeight: SIZES.touchTarget, justifyContent: 'center' },
+  touchArea: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    justifyContent: 'center',
+  },
   pill: {
     minHeight: 38,
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: 6,
     paddingHorizontal: 14,
     borderRadius: RADII.pill,

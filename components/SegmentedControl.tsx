@@ -18,6 +18,9 @@ interface SegmentedControlProps<Value> {
   options: readonly Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
+  /** Wraps the options in rows of equal widths. By default they share one row. */
+  optionsPerRow?: number;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,12 +29,19 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  optionsPerRow,
+  isDisabled,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
+  const flexBasis = optionsPerRow ? (`${Math.floor(100 / optionsPerRow)}%` as const) : 'auto';
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, optionsPerRow !== undefined && styles.wrappingTrack, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -40,13 +50,15 @@ export function SegmentedControl<Value extends string | number>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.touchArea}
+            disabled={isDisabled}
+            style={[styles.touchArea, { flexBasis }]}
           >
             <View style={[styles.segment, isSelected && styles.selectedSegment]}>
               <AppText
                 variant="label"
                 colour={isSelected ? colours.strongText : colours.text}
                 numberOfLines={1}
+                adjustsFontSizeToFit
                 style={styles.label}
               >
                 {option.label}
@@ -62,11 +74,19 @@ export function SegmentedControl<Value extends string | number>({
 const useStyles = createStylesHook(({ colours, shadows }) => ({
   track: {
     flexDirection: 'row',
+
     paddingHorizontal: 3,
     borderRadius: RADII.button,
     backgroundColor: colours.controlFill,
   },
-  touchArea: { flexGrow: 1, flexShrink: 1, minHeight: SIZES.touchTarget, paddingVertical: 3 },
+  wrappingTrack: { flexWrap: 'wrap' },
+  touchArea: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    paddingVertical: 3,
+  },
   segment: {
     flexGrow: 1,
     alignItems: 'center',

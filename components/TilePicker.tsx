@@ -25,6 +25,7 @@ interface TilePickerProps<Value> {
   tilesPerRow?: number;
   /** For a selected option without its own colour. Defaults to the accent. */
   selectedColour?: string;
+  isDisabled?: boolean;
 }
 
 export function TilePicker<Value extends string>({
@@ -34,6 +35,7 @@ export function TilePicker<Value extends string>({
   onChange,
   tilesPerRow = 3,
   selectedColour,
+  isDisabled,
 }: TilePickerProps<Value>): ReactElement {
   const styles = useStyles();
   const { accent, colours } = useTheme();
@@ -49,6 +51,7 @@ export function TilePicker<Value extends string>({
         aria-label={option.label}
         aria-checked={isSelected}
         onPress={() => onChange(option.value)}
+        disabled={isDisabled}
         style={[styles.tile, isSelected && { borderColor: colour }]}
       >
         <Icon name={option.icon} colour={colour} />

@@ -37,7 +37,12 @@ export function TitleBar({
         />
       )}
       <View style={styles.titles}>
-        <AppText role="heading" variant={isRoot ? 'topTitle' : 'screenTitle'} numberOfLines={1}>
+        <AppText
+          role="heading"
+          variant={isRoot ? 'topTitle' : 'screenTitle'}
+          numberOfLines={1}
+          allowFontScaling={!isRoot}
+        >
           {title}
         </AppText>
         {subtitle !== undefined && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { useTheme } from '@/components/themeContext';
 import { DIAGNOSTIC_APPEARANCES } from '@/constants/appearances';
 import { SPACING } from '@/constants/tokens';
@@ -15,6 +16,7 @@ export function DiagnosticCounts({
   diagnostics: readonly Diagnostic[];
 }): ReactElement {
   const { colours, getPaletteTone } = useTheme();
+  const { isNarrow } = useScreenShape();
   const countsByType = countBy(diagnostics, ({ type }) => type);
   return (
     <View style={styles.row}>
@@ -26,12 +28,12 @@ export function DiagnosticCounts({
             accessible
             role="group"
             aria-label={`${label}: ${count}`}
-            style={styles.tile}
+            style={[styles.tile, isNarrow && styles.halfWidthTile]}
           >
             <AppText
               variant="monoTitle"
               allowFontScaling={false}
-              colour={count > 0 ? getPaletteTone(colourName).text : colours.secondaryText}
+              colour={count > 0 ? getPaletteTone(colourName).graphic : colours.secondaryText}
             >
               {count}
             </AppText>
@@ -46,12 +48,21 @@ export function DiagnosticCounts({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     paddingHorizontal: 0,
     paddingVertical: SPACING.md,
     borderRadius: 16,
+  },
+  halfWidthTile: {
+    flexBasis: '45%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
   },
 });

@@ -24,7 +24,7 @@ const SECTION_ORDER: readonly DiagnosticType[] = ['overlap', 'outOfRange', 'gap'
 
 function DiagnosticsView({ sheet, project }: OpenSheet): ReactElement {
   const navigation = useAppNavigation();
-  const { getPaletteTone } = useTheme();
+  const { colours, getPaletteTone } = useTheme();
   const { isShort } = useScreenShape();
   const bottomPadding = useBottomPadding();
   const diagnostics = useMemo(() => {
@@ -83,9 +83,11 @@ function DiagnosticsView({ sheet, project }: OpenSheet): ReactElement {
         )}
       />
       {!isShort && (
-        <ScreenFooter>
-          <View style={styles.options}>{optionsCard}</View>
-        </ScreenFooter>
+        <View style={[styles.footer, { borderColor: colours.divider }]}>
+          <ScreenFooter>
+            <View style={styles.options}>{optionsCard}</View>
+          </ScreenFooter>
+        </View>
       )}
     </>
   );
@@ -99,4 +101,8 @@ export function DiagnosticsScreen({ route }: ScreenProps<'Diagnostics'>): ReactE
   );
 }
 
-const styles = StyleSheet.create({ header: { gap: SPACING.md }, options: { flex: 1 } });
+const styles = StyleSheet.create({
+  header: { gap: SPACING.md },
+  footer: { borderTopWidth: 1 },
+  options: { flex: 1 },
+});

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { MenuCard, MORE_BUTTON_INSET } from '@/components/MenuCard';
 import { createStylesHook, useTheme } from '@/components/themeContext';
 import { SPACING } from '@/constants/tokens';
@@ -21,15 +22,25 @@ export function ProjectCard({ project, sceneCount, ...handlers }: ProjectCardPro
   const styles = useStyles();
   const { accent } = useTheme();
   const { clock } = useServices();
-  const summary = `${formatCount(sceneCount, 'scene')} · edited ${formatRelativeTime(project.updatedAt, clock.getDate())}`;
+  const { isNarrow } = useScreenShape();
+  const details = [
+    formatCount(sceneCount, 'scene'),
+    `edited ${formatRelativeTime(project.updatedAt, clock.getDate())}`,
+  ];
   return (
     <MenuCard
       name={project.name}
-      description={`${project.fps} fps, ${summary}`}
+      description={[...details, `${project.fps} fps`].join(', ')}
       moreButtonTop={19}
       {...handlers}
     >
       <View style={styles.row}>
+        <View style={styles.texts}>
+          <AppText variant="cardTitle" numberOfLines={2}>
+            {project.name}
+          </AppText>
+          <AppText variant="secondary">{details.join(isNarrow ? '\n' : ' · ')}</AppText>
+        </View>
         <View style={styles.fpsBadge}>
           <AppText variant="monoTitle" colour={accent.text} allowFontScaling={false}>
             {project.fps}
@@ -43,20 +54,15 @@ export function ProjectCard({ project, sceneCount, ...handlers }: ProjectCardPro
             fps
           </AppText>
         </View>
-        <View style={styles.texts}>
-          <AppText variant="cardTitle" numberOfLines={2}>
-            {project.name}
-          </AppText>
-          <AppText variant="secondary">{summary}</AppText>
-        </View>
       </View>
     </MenuCard>
   );
 }
 
 const useStyles = createStylesHook(({ accent }) => ({
+  // Reversed, so that the children are in the order of the accessible name.
   row: {
-    flexDirection: 'row',
+    flexDirection: 'row-reverse',
     alignItems: 'center',
     gap: SPACING.md,
     paddingRight: MORE_BUTTON_INSET,

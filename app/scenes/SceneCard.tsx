@@ -53,10 +53,12 @@ export const SceneCard = memo(function SceneCard({
           </AppText>
         </View>
         {reviewLabel !== null && (
-          <Badge
-            label={reviewLabel}
-            tone={summary?.diagnosticCount ? getPaletteTone('yellow') : undefined}
-          />
+          <View style={!isNarrow && styles.badge}>
+            <Badge
+              label={reviewLabel}
+              tone={summary?.diagnosticCount ? getPaletteTone('yellow') : undefined}
+            />
+          </View>
         )}
       </View>
       <TimingOverview overview={summary?.overview ?? null} height={42} />
@@ -67,11 +69,12 @@ export const SceneCard = memo(function SceneCard({
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-start',
     gap: 6,
     marginBottom: SPACING.md,
     paddingRight: MORE_BUTTON_INSET,
   },
-  stackedHeader: { flexDirection: 'column', alignItems: 'flex-start' },
+  stackedHeader: { flexDirection: 'column' },
+  badge: { marginTop: 10 },
   texts: { flexGrow: 1, flexShrink: 1, maxWidth: '100%', gap: 2 },
 });

@@ -8,6 +8,7 @@ import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { FloatingBar, useFloatingBarInset } from '@/components/FloatingBar';
 import { FloatingButton } from '@/components/FloatingButton';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { useStableCallback } from '@/components/hooks/useStableCallback';
 import { IconButton } from '@/components/IconButton';
 import { PillButton } from '@/components/PillButton';
@@ -31,6 +32,7 @@ export function ScenesScreen({ navigation, route }: ScreenProps<'Scenes'>): Reac
   const { libraryStore, overlayStore } = useStores();
   const library = useValueWhileFocused(libraryStore.library$);
   const scenes = useMemo(() => listProjectScenes(library, projectId), [library, projectId]);
+  const { isNarrow } = useScreenShape();
   const bottomInset = useFloatingBarInset();
   const openProjectMenu = useProjectMenu();
   const openSceneMenu = useStableCallback(useSceneMenu());
@@ -44,9 +46,10 @@ export function ScenesScreen({ navigation, route }: ScreenProps<'Scenes'>): Reac
 
   const openNewSceneForm = (): void =>
     overlayStore.openOverlay(<NewSceneForm project={project} onCreate={openScene} />);
+  const sceneCountText = formatCount(scenes.length, 'scene');
   const subtitle = (
     <>
-      {`${formatCount(scenes.length, 'scene')} · `}
+      {`${sceneCountText} · `}
       <AppText variant="monoSecondary">
         {formatDuration(sumBy(scenes, 'lengthFrames'), project.fps)}
       </AppText>
@@ -55,7 +58,7 @@ export function ScenesScreen({ navigation, route }: ScreenProps<'Scenes'>): Reac
 
   return (
     <Screen>
-      <TitleBar title={project.name} subtitle={subtitle}>
+      <TitleBar title={project.name} subtitle={isNarrow ? sceneCountText : subtitle}>
         <PillButton
           label={`${project.fps} fps`}
           variant="tinted"
@@ -70,7 +73,7 @@ export function ScenesScreen({ navigation, route }: ScreenProps<'Scenes'>): Reac
         <StatusView
           graphic="clapperboard"
           title="No scenes yet"
-          message="Each scene is one shot, with its own exposure sheet."
+          message="Add a scene for each shot. Every scene gets its own exposure sheet."
         >
           <Button label="Create scene" icon="plus" onPress={openNewSceneForm} />
         </StatusView>

@@ -51,7 +51,7 @@ export function PanelHeader({
             >{`\u00a0· ${position}`}</AppText>
           )}
         </View>
-        <AppText variant="secondary" numberOfLines={1}>
+        <AppText variant="secondary" numberOfLines={1} allowFontScaling={false}>
           {subtitle ?? position}
         </AppText>
       </View>
@@ -85,7 +85,8 @@ export function PanelKey({
   children,
 }: PanelKeyProps): ReactElement {
   const { backgroundColor } = getButtonColours(useTheme(), variant);
-  const height = (useScreenShape().isShort ? 38 : 46) + (isTall ? 10 : 0);
+  const { isShort, isLandscape } = useScreenShape();
+  const height = (isShort && !isLandscape ? 38 : 46) + (isTall ? 10 : 0);
   return (
     <Touchable
       aria-label={label}

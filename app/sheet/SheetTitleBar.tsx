@@ -1,6 +1,7 @@
 import { useValue } from '@legendapp/state/react';
 import { memo, type ReactElement } from 'react';
 
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { IconButton } from '@/components/IconButton';
 import { TitleBar } from '@/components/TitleBar';
 import { formatCount } from '@/domain/text';
@@ -22,12 +23,10 @@ export const SheetTitleBar = memo(function SheetTitleBar({
   const { history$, undoEdit, redoEdit } = useStores().sheetStore;
   const canUndo = useValue(() => history$.get().undoStack.length > 0);
   const canRedo = useValue(() => history$.get().redoStack.length > 0);
+  const { isNarrow } = useScreenShape();
+  const length = formatCount(lengthFrames, 'frame');
   return (
-    <TitleBar
-      title={name}
-      subtitle={`${formatCount(lengthFrames, 'frame')} · ${fps} fps`}
-      isFullWidth
-    >
+    <TitleBar title={name} subtitle={isNarrow ? length : `${length} · ${fps} fps`} isFullWidth>
       <IconButton
         label="Undo"
         icon="arrow-rotate-left"

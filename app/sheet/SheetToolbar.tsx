@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/app/navigation/routes';
 import { AppText } from '@/components/AppText';
 import { FloatingBar } from '@/components/FloatingBar';
 import { FloatingButton } from '@/components/FloatingButton';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { Icon } from '@/components/Icon';
 import { createStylesHook, useTheme } from '@/components/themeContext';
 import { Touchable } from '@/components/Touchable';
@@ -30,32 +31,37 @@ function ToolbarButton({
 }: ToolbarButtonProps): ReactElement {
   const styles = useStyles();
   const { colours, getPaletteTone } = useTheme();
+  const { isNarrow } = useScreenShape();
   return (
     <Touchable
       aria-label={reviewCount > 0 ? `${label}, ${reviewCount} to review` : label}
       onPress={onPress}
       style={styles.button}
     >
-      <View>
-        <Icon name={icon} size={18} colour={colours.text} />
-        {reviewCount > 0 && (
-          <View style={styles.badgeAnchor}>
-            <View style={styles.badge}>
-              <AppText
-                variant="caption"
-                colour={getPaletteTone('yellow').onSolid}
-                allowFontScaling={false}
-                isCentred
-              >
-                {reviewCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : reviewCount}
-              </AppText>
-            </View>
-          </View>
-        )}
-      </View>
-      <AppText variant="caption" colour={colours.text} allowFontScaling={false} numberOfLines={1}>
+      <Icon name={icon} size={18} colour={colours.text} />
+      <AppText
+        variant="caption"
+        colour={colours.text}
+        allowFontScaling={false}
+        numberOfLines={1}
+        style={isNarrow && styles.narrowLabel}
+      >
         {label}
       </AppText>
+      {reviewCount > 0 && (
+        <View style={styles.badgeAnchor}>
+          <View style={styles.badge}>
+            <AppText
+              variant="caption"
+              colour={getPaletteTone('yellow').onSolid}
+              allowFontScaling={false}
+              isCentred
+            >
+              {reviewCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : reviewCount}
+            </AppText>
+          </View>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -79,10 +85,15 @@ export const SheetToolbar = memo(function SheetToolbar({
 }: SheetToolbarProps): ReactElement {
   const styles = useStyles();
   const { isDark } = useTheme();
+  const { isLandscape } = useScreenShape();
   const navigation = useAppNavigation();
   return (
-    <FloatingBar>
-      <View role="toolbar" aria-label="Scene tools" style={styles.pill}>
+    <FloatingBar isFullWidth={isLandscape}>
+      <View
+        role="toolbar"
+        aria-label="Scene tools"
+        style={[styles.pill, isLandscape && styles.cornerPill]}
+      >
         <View style={styles.background}>
           {HAS_BLUR && (
             <BlurView
@@ -129,6 +140,7 @@ const useStyles = createStylesHook(({ colours, shadows, getPaletteTone }) => ({
     borderRadius: RADII.pill,
     boxShadow: `0 0 0 1px ${colours.divider}, ${shadows.floating}`,
   },
+  cornerPill: { maxWidth: 290 },
   background: { position: 'absolute', inset: 0, overflow: 'hidden', borderRadius: RADII.pill },
   surface: { flex: 1, backgroundColor: colours.card, opacity: HAS_BLUR ? 0.8 : 1 },
   button: {
@@ -138,7 +150,8 @@ const useStyles = createStylesHook(({ colours, shadows, getPaletteTone }) => ({
     justifyContent: 'center',
     gap: SPACING.xs,
   },
-  badgeAnchor: { position: 'absolute', top: -6, left: 12, width: 40, alignItems: 'flex-start' },
+  narrowLabel: { fontSize: 10 },
+  badgeAnchor: { position: 'absolute', top: 5, left: '53%', width: 40, alignItems: 'flex-start' },
   badge: {
     minWidth: 17,
     paddingHorizontal: SPACING.xs,

@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
+import { fitFontSize, LABEL_METRICS } from '@/components/grid/fitFontSize';
 import { createStylesHook } from '@/components/themeContext';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 
 import { FieldInput } from './FieldInput';
 import { FIELD_CONTROL_WIDTH, FieldRow } from './FieldRow';
 import { useFormField } from './formValues';
+
+const TEXT_WIDTH = FIELD_CONTROL_WIDTH - 2 * SPACING.sm;
+const TEXT_METRICS = { ...LABEL_METRICS, maxFontSize: TYPOGRAPHY.monoValue.fontSize };
 
 interface InlineTextFieldProps {
   name: string;
@@ -14,7 +19,7 @@ interface InlineTextFieldProps {
   placeholder?: string;
 }
 
-/** A row with a short monospaced input, for labels and patterns. */
+/** A row with a short monospaced input, for labels and patterns. Long text shrinks to fit. */
 export function InlineTextField({
   name,
   label,
@@ -22,7 +27,8 @@ export function InlineTextField({
   placeholder,
 }: InlineTextFieldProps): ReactElement {
   const styles = useStyles();
-  const { error } = useFormField(name);
+  const { value, error } = useFormField(name);
+  const fontSize = fitFontSize(value, TEXT_WIDTH / useWindowDimensions().fontScale, TEXT_METRICS);
   return (
     <FieldRow label={label} hint={hint} error={error}>
       <FieldInput
@@ -34,7 +40,7 @@ export function InlineTextField({
         autoCorrect={false}
         returnKeyType="done"
         selectTextOnFocus
-        style={styles.input}
+        style={[styles.input, { fontSize }]}
       />
     </FieldRow>
   );
@@ -42,7 +48,6 @@ export function InlineTextField({
 
 const useStyles = createStylesHook(({ colours }) => ({
   input: {
-    flexShrink: 1,
     width: FIELD_CONTROL_WIDTH,
     minHeight: SIZES.touchTarget,
     paddingHorizontal: SPACING.sm,

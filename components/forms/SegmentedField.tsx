@@ -10,6 +10,7 @@ interface SegmentedFieldProps<Value> {
   /** The accessible name of the group. */
   label: string;
   options: readonly Option<Value>[];
+  optionsPerRow?: number;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,5 +1,5 @@
 import { type ReactElement, useCallback } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { AppText } from '@/components/AppText';
@@ -53,10 +53,12 @@ function ConfirmationDialog({
         onAccessibilityEscape={() => closeWithResult(false)}
         style={[styles.dialog, opacityStyle, scaleStyle]}
       >
-        <OverlayTitle title={title} />
-        <AppText variant="body" isCentred>
-          {message}
-        </AppText>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.texts}>
+          <OverlayTitle title={title} />
+          <AppText variant="body" isCentred>
+            {message}
+          </AppText>
+        </ScrollView>
         <View style={styles.buttons}>
           <Button
             label={cancelLabel}
@@ -94,12 +96,14 @@ const useStyles = createStylesHook(({ colours, shadows }) => ({
   dialog: {
     width: '100%',
     maxWidth: 336,
-    gap: 6,
+    maxHeight: '100%',
+    gap: 18,
     padding: 22,
     borderRadius: RADII.bottomSheet,
     backgroundColor: colours.card,
     boxShadow: shadows.floating,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10, marginTop: SPACING.md },
+  texts: { gap: 6 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 10 },
   button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -50,7 +50,7 @@ export function BpmField(): ReactElement {
           <AppText variant="button">Tap tempo</AppText>
         </Touchable>
       </View>
-      <FieldError message={error} />
+      <FieldError message={error} style={styles.error} />
     </Card>
   );
 }
@@ -59,6 +59,7 @@ const useStyles = createStylesHook(({ colours }) => ({
   row: { flexDirection: 'row', gap: SPACING.sm },
   field: { flex: 1 },
   input: { height: 46, fontSize: 36 },
+  error: { marginTop: SPACING.sm },
   tapButton: {
     flexDirection: 'row',
     alignItems: 'center',

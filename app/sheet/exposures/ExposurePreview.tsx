@@ -26,6 +26,7 @@ export function RunChips({ run, colour }: { run: RunInput | null; colour: string
             variant="monoValue"
             colour={tone.text}
             numberOfLines={1}
+            ellipsizeMode="head"
             allowFontScaling={false}
             style={styles.chipLabel}
           >
@@ -83,6 +84,7 @@ const styles = StyleSheet.create({
   chip: {
     flex: 1,
     height: 32,
+    paddingHorizontal: 2,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.exposure,

@@ -44,4 +44,4 @@ export function HoldFields({ column, fps }: { column: Column; fps: number }): Re
   );
 }
 
-const styles = StyleSheet.create({ marks: { marginVertical: 8 } });
+const styles = StyleSheet.create({ marks: { flexWrap: 'wrap', marginVertical: 8 } });

@@ -47,5 +47,5 @@ export function RunFields({ sceneLengthFrames }: { sceneLengthFrames: number }):
 
 const styles = StyleSheet.create({
   steps: { width: FIELD_CONTROL_WIDTH },
-  repeatModes: { flexShrink: 1, width: 232 },
+  repeatModes: { flexGrow: 3, maxWidth: 260 },
 });

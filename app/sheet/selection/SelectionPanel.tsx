@@ -5,12 +5,18 @@ import type { ReactElement } from 'react';
 import { KeyRow, PanelHeader, PanelKey } from '@/app/sheet/PanelParts';
 import { AppText } from '@/components/AppText';
 import { DockedPanel } from '@/components/DockedPanel';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { Icon } from '@/components/Icon';
 import { useTheme } from '@/components/themeContext';
 import { RUN_STEPS } from '@/domain/edits/runs';
 import * as commands from '@/domain/edits/selectionCommands';
 import { countFrames } from '@/domain/frameRange';
-import { countDrawings, listSegments, listSelectedExposures } from '@/domain/selection';
+import {
+  containsOverlap,
+  countDrawings,
+  listSegments,
+  listSelectedExposures,
+} from '@/domain/selection';
 import type { Sheet } from '@/domain/sheet';
 import { formatCount, formatFrameRange } from '@/domain/text';
 import { useStores } from '@/state/contexts';
@@ -30,11 +36,12 @@ interface CommandKeyProps {
 
 function CommandKey({ icon, iconColour, ...keyProps }: CommandKeyProps): ReactElement {
   const { colours } = useTheme();
+  const { isNarrow } = useScreenShape();
   return (
     <PanelKey {...keyProps} isTall={icon !== undefined}>
       {icon !== undefined && <Icon name={icon} colour={iconColour ?? colours.strongText} />}
       <AppText
-        variant={icon ? 'caption' : 'smallButton'}
+        variant={icon || isNarrow ? 'caption' : 'smallButton'}
         allowFontScaling={false}
         numberOfLines={1}
       >
@@ -135,7 +142,11 @@ export function SelectionPanel({
       <PanelHeader
         columnName={column.name}
         position={formatFrameRange(selection.range)}
-        subtitle={`${drawings} · ${frames}`}
+        subtitle={
+          containsOverlap(sheet, selection)
+            ? 'Clear the overlap to retime'
+            : `${drawings} · ${frames}`
+        }
         onDone={tool.clearSelection}
       />
       {chunk(keys, KEYS_PER_ROW).map((rowKeys, rowIndex) => (
