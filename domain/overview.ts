@@ -10,7 +10,7 @@ import { getColumnExposures, type Sheet } from './sheet';
 const MAX_LANE_COUNT = 5;
 const MAX_SEGMENTS_PER_LANE = 100;
 
-export interface OverviewLane {
+interface OverviewLane {
   columnId: string;
   colour: string;
   segments: readonly FrameRange[];

@@ -38,7 +38,7 @@ export interface GridLayout extends GridDimensions {
   maxScrollX: number;
 }
 
-export interface GridCell {
+interface GridCell {
   frame: number;
   columnIndex: number;
 }

@@ -2,7 +2,7 @@ import type { AccentName } from '@catppuccin/palette';
 
 import type { Column, Marker } from '@/domain/records';
 
-export interface SampleColumn
+interface SampleColumn
   extends Pick<Column, 'name' | 'type'>, Partial<Pick<Column, 'keyLabels' | 'breakdownLabels'>> {
   colourName: AccentName;
   /** Consecutive `label:length` pairs from frame 1. A pair without a label leaves its frames empty. */
