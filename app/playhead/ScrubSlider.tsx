@@ -43,7 +43,7 @@ function AccessibleSlider({
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label="Scrub"
       aria-valuemin={1}
       aria-valuemax={lengthFrames}

@@ -51,7 +51,7 @@ export const ColumnScrollCues = memo(function ColumnScrollCues({
       <Animated.View style={[styles.shadow, styles.rightShadow, rightShadowStyle]} />
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Scroll columns"
         aria-valuemin={1}
         aria-valuemax={columnCount}

@@ -6,7 +6,8 @@ import type { DrawingMark } from '@/domain/labels';
 
 import { fitFontSize, LABEL_METRICS } from './fitFontSize';
 
-const LINE_HEIGHT = 18;
+/** At least Space Mono's own line height, below which iOS does not centre the text. */
+const LINE_HEIGHT = 21;
 const MAX_CIRCLE_DIAMETER = 24;
 /** The border and padding on both sides of a key drawing's circle. */
 const CIRCLE_INSET = 7;

@@ -1,13 +1,11 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import clamp from 'lodash/clamp';
-import { type RefObject, useEffect, useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
 import { type SharedValue, useSharedValue, withTiming } from 'react-native-reanimated';
 
 import { useMeasuredSize } from '@/components/hooks/useMeasuredSize';
 import { useStableCallback } from '@/components/hooks/useStableCallback';
 import { useSetting } from '@/state/contexts';
-import { createSnapshot, type ReadonlySnapshot } from '@/state/snapshot';
 
 import {
   computeGridLayout,
@@ -17,6 +15,7 @@ import {
   type GridLayout,
   type GridTarget,
 } from './gridLayout';
+import { type ListScroll, useListScroll } from './useListScroll';
 
 /** Rows kept visible around a frame that is scrolled to. */
 const CONTEXT_ROW_COUNT = 2;
@@ -27,19 +26,15 @@ interface GridOptions extends Pick<GridDimensions, 'rowCount' | 'columnCount' | 
 }
 
 /** The geometry and scroll position of a `Grid`. Every function has a constant identity. */
-export interface GridController {
+export interface GridController extends ListScroll {
   layout: GridLayout;
   bottomInset: number;
   /** The height of the rows' viewport; 0 until it has been measured. */
   viewportHeight: number;
   scrollX: SharedValue<number>;
-  scrollY$: ReadonlySnapshot<number>;
-  listRef: RefObject<LegendListRef | null>;
   handleViewportLayout: (event: LayoutChangeEvent) => void;
-  handleScroll: (offset: number) => void;
   findTarget: (point: { x: number; y: number }) => GridTarget | null;
   getTopFrame: () => number;
-  scrollToOffset: (offset: number) => void;
   /** Puts `frame` near the top of the viewport. */
   scrollToFrame: (frame: number) => void;
   /** Scrolls as little as needed to show `frame`, with rows of context on either side. */
@@ -63,10 +58,11 @@ export function useGridController({
     () => computeGridLayout({ width, rowHeight, rowCount, columnCount, isGutterWide }),
     [columnCount, isGutterWide, rowCount, rowHeight, width],
   );
-  const listRef = useRef<LegendListRef>(null);
   const scrollX = useSharedValue(0);
-  const [scrollY$] = useState(() => createSnapshot(0));
   const uncoveredHeight = viewportHeight - bottomInset;
+  const { listRef, scrollY$, handleScroll, scrollToOffset } = useListScroll(
+    rowCount * rowHeight - uncoveredHeight,
+  );
 
   useEffect(() => {
     if (scrollX.get() > layout.maxScrollX) scrollX.set(layout.maxScrollX);
@@ -79,14 +75,6 @@ export function useGridController({
   const getTopFrame = useStableCallback(() =>
     clamp(getFirstVisibleFrame(scrollY$.peek(), rowHeight), 1, rowCount),
   );
-
-  const scrollToOffset = useStableCallback((requestedOffset: number) => {
-    const offset = clamp(requestedOffset, 0, Math.max(rowCount * rowHeight - uncoveredHeight, 0));
-    if (offset === scrollY$.peek()) return;
-    // The scroll event arrives a frame later, too late for the labels at the top of the viewport.
-    scrollY$.set(offset);
-    void listRef.current?.scrollToOffset({ offset, animated: false });
-  });
 
   const scrollToFrame = useStableCallback((frame: number) =>
     scrollToOffset((frame - 1 - CONTEXT_ROW_COUNT) * rowHeight),
@@ -122,7 +110,7 @@ export function useGridController({
       scrollY$,
       listRef,
       handleViewportLayout,
-      handleScroll: scrollY$.set,
+      handleScroll,
       findTarget,
       getTopFrame,
       scrollToOffset,
@@ -136,7 +124,9 @@ export function useGridController({
       viewportHeight,
       scrollX,
       scrollY$,
+      listRef,
       handleViewportLayout,
+      handleScroll,
       findTarget,
       getTopFrame,
       scrollToOffset,

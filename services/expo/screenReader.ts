@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { ScreenReader } from '@/services/services';
 
 export const screenReader: ScreenReader = {
-  announceMessage: (message) => AccessibilityInfo.announceForAccessibility(message),
+  announceMessage: (message) =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true }),
   focusView: (view) => AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };

@@ -112,15 +112,17 @@ export const KeypadPanel = memo(function KeypadPanel({
   tool,
 }: KeypadPanelProps): ReactElement {
   const [isTypingLetters, toggleLetters] = useReducer((isTyping: boolean) => !isTyping, false);
+  // In landscape the system keyboard leaves room for only two rows.
+  const isMinimal = useScreenShape().isLandscape && isTypingLetters;
   return (
     <DockedPanel surface="bottomSheet">
-      <KeypadHeader columns={columns} tool={tool} />
+      {!isMinimal && <KeypadHeader columns={columns} tool={tool} />}
       {isTypingLetters ? (
         <LetterEntry tool={tool} onPressDigits={toggleLetters} />
       ) : (
         <DigitKeys tool={tool} onPressLetters={toggleLetters} />
       )}
-      <EntryOptions tool={tool} />
+      {!isMinimal && <EntryOptions tool={tool} />}
       <LengthKeys tool={tool} />
     </DockedPanel>
   );
