@@ -13,6 +13,7 @@ import { filePicker } from '@/services/expo/filePicker';
 import { haptics } from '@/services/expo/haptics';
 import { HtmlPreview } from '@/services/expo/HtmlPreview';
 import { createHtmlPrinter } from '@/services/expo/htmlPrinter';
+import { setNativeAppearance } from '@/services/expo/nativeAppearance';
 import { openDatabase } from '@/services/expo/openDatabase';
 import { screenReader } from '@/services/expo/screenReader';
 import { acquireWakeLock } from '@/services/expo/wakeLock';
@@ -33,6 +34,7 @@ registerApp({
   screenReader,
   addBackButtonListener,
   acquireWakeLock,
+  setNativeAppearance,
   clock,
   createId: randomUUID,
 });

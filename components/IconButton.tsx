@@ -33,7 +33,6 @@ export function IconButton({
   const { contentColour, ...fill } = getButtonColours(useTheme(), variant);
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={label}
       aria-checked={isChecked}
       onPress={onPress}

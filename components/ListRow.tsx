@@ -63,7 +63,6 @@ export function ListRow({
     );
   return (
     <Touchable
-      role={isChecked === undefined ? 'button' : 'switch'}
       aria-label={compact([title, subtitle, value]).join(', ')}
       aria-checked={isChecked}
       onPress={onPress}

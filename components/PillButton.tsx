@@ -20,6 +20,8 @@ interface PillButtonProps {
   trailingIcon?: string;
   /** A smaller pill, of fixed text size, in the same touch area. */
   isCompact?: boolean;
+  /** Makes the button a switch with this state. */
+  isChecked?: boolean;
 }
 
 export function PillButton({
@@ -31,11 +33,13 @@ export function PillButton({
   icon,
   trailingIcon,
   isCompact = false,
+  isChecked,
 }: PillButtonProps): ReactElement {
   const { contentColour, backgroundColor } = getButtonColours(useTheme(), variant);
   return (
     <Touchable
       aria-label={accessibleName}
+      aria-checked={isChecked}
       onPress={onPress}
       onPressIn={onPressIn}
       style={styles.touchArea}

@@ -33,7 +33,7 @@ export function SwatchPicker({ label, value, onChange }: SwatchPickerProps): Rea
             aria-label={capitalize(name)}
             aria-checked={name === value}
             onPress={() => onChange(name)}
-            style={[styles.touchArea, { width: isNarrow ? '20%' : '14.28%' }]}
+            style={[styles.touchArea, { width: isNarrow ? '19.9%' : '14.28%' }]}
           >
             <View style={[styles.swatch, { backgroundColor: solid }]}>
               {name === value && <Icon name="check" size={14} colour={onSolid} />}

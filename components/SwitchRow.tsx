@@ -6,7 +6,7 @@ import { RADII } from '@/constants/tokens';
 import { ListRow, type ListRowProps } from './ListRow';
 import { createStylesHook } from './themeContext';
 
-interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tone'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

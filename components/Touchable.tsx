@@ -13,7 +13,7 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a button role, and visible pressed and disabled states. */
+/** The base of every control: a button or switch role, and visible pressed and disabled states. */
 export function Touchable({
   style,
   disabled,
@@ -22,7 +22,7 @@ export function Touchable({
 }: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={pressableProps['aria-checked'] === undefined ? 'button' : 'switch'}
       disabled={disabled}
       onPress={() => onPress()}
       style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}

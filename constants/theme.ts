@@ -4,7 +4,7 @@ import a11yPlugin from 'colord/plugins/a11y';
 import mixPlugin from 'colord/plugins/mix';
 import memoize from 'lodash/memoize';
 
-import { ACCENT_NAMES } from './palette';
+import { findColourName } from '@/domain/columnDefaults';
 
 extend([a11yPlugin, mixPlugin]);
 
@@ -66,7 +66,7 @@ export interface Theme {
 
 function createColours(isDark: boolean): ThemeColours {
   const palette = (isDark ? flavors.mocha : flavors.latte).colors;
-  const createOverlay = (opacity: number): string =>
+  const createTranslucentColour = (opacity: number): string =>
     colord(isDark ? WHITE : '#000000')
       .alpha(opacity)
       .toRgbString();
@@ -75,20 +75,20 @@ function createColours(isDark: boolean): ThemeColours {
     bottomSheet: palette.mantle.hex,
     card: isDark ? palette.surface0.hex : WHITE,
     grid: isDark ? palette.mantle.hex : WHITE,
-    ruler: createOverlay(0.02),
+    ruler: createTranslucentColour(0.02),
     strongText: isDark ? WHITE : DARK_TEXT,
     text: palette.text.hex,
     secondaryText: palette.subtext1.hex,
     placeholderText: palette.subtext0.hex,
     dangerText: palette.red.hex,
-    divider: createOverlay(0.08),
-    controlFill: createOverlay(isDark ? 0.07 : 0.05),
+    divider: createTranslucentColour(0.08),
+    controlFill: createTranslucentColour(isDark ? 0.07 : 0.05),
     selectedControl: isDark ? palette.surface2.hex : WHITE,
     outline: palette.overlay1.hex,
     backdrop: `rgba(0, 0, 0, ${isDark ? 0.55 : 0.35})`,
     toast: isDark ? palette.surface1.hex : flavors.mocha.colors.base.hex,
-    lightLine: createOverlay(0.05),
-    mediumLine: createOverlay(0.22),
+    lightLine: createTranslucentColour(0.05),
+    mediumLine: createTranslucentColour(0.22),
     heavyLine: palette.overlay1.hex,
   };
 }
@@ -117,9 +117,7 @@ function createTheme(isDark: boolean, accentName: AccentName): Theme {
   const colours = createColours(isDark);
   const getPaletteTone = memoize((name: ColorName) => createTone(palette[name].hex, colours));
   const getColumnTone = memoize((storedColour: string) => {
-    const name = ACCENT_NAMES.find(
-      (candidate) => flavors.latte.colors[candidate].hex === storedColour,
-    );
+    const name = findColourName(storedColour);
     return name ? getPaletteTone(name) : createTone(storedColour, colours);
   });
   return {

@@ -28,6 +28,7 @@ registerApp({
   screenReader: { announceMessage: noop, focusView: noop },
   addBackButtonListener: addEscapeKeyListener,
   acquireWakeLock,
+  setNativeAppearance: noop,
   clock,
   createId: randomUUID,
 });

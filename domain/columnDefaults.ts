@@ -4,7 +4,7 @@ import countBy from 'lodash/countBy';
 
 import { MAX_TEXT_LENGTHS } from './limits';
 import type { Column, ColumnType } from './records';
-import { createUniqueName } from './text';
+import { createNumberedName } from './uniqueNames';
 
 /** The order in which new columns take colours; neighbours differ strongly in hue. */
 const COLOUR_SEQUENCE: readonly AccentName[] = [
@@ -29,6 +29,11 @@ export function getStoredColour(colourName: AccentName): string {
   return flavors.latte.colors[colourName].hex;
 }
 
+/** The inverse of `getStoredColour`; undefined for a colour outside the palette. */
+export function findColourName(storedColour: string): AccentName | undefined {
+  return COLOUR_SEQUENCE.find((name) => getStoredColour(name) === storedColour);
+}
+
 /** Returns the first of the palette colours that `columns` use least. */
 export function getNextColumnColour(columns: readonly Column[]): string {
   const useCounts = countBy(columns, 'colour');
@@ -40,10 +45,5 @@ export function getNextColumnColour(columns: readonly Column[]): string {
 /** Returns the name of `type`, numbered if `columns` already use it: `Effects`, then `Effects 2`. */
 export function getDefaultColumnName(columns: readonly Column[], type: ColumnType): string {
   const usedNames = new Set(columns.map((column) => column.name));
-  return createUniqueName(
-    capitalize(type),
-    usedNames,
-    MAX_TEXT_LENGTHS.columnName,
-    (attemptNumber) => (attemptNumber === 1 ? '' : ` ${attemptNumber}`),
-  );
+  return createNumberedName(capitalize(type), usedNames, MAX_TEXT_LENGTHS.columnName);
 }

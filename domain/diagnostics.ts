@@ -7,6 +7,7 @@ import {
   type FrameRange,
   getFrameRange,
   getMarkerRange,
+  getRangePastEnd,
   intersectRanges,
 } from './frameRange';
 import { memoizeByReference } from './memoizeByReference';
@@ -36,10 +37,6 @@ interface ColumnFindings {
 const getLongHoldFinder = memoizeByReference((exposures: readonly Exposure[]) =>
   memoize((threshold: number) => exposures.filter((exposure) => exposure.length > threshold)),
 );
-
-function getRangePastEnd(scene: Scene): FrameRange {
-  return { startFrame: scene.lengthFrames + 1, endFrame: Infinity };
-}
 
 function inspectColumn(sheet: Sheet, columnId: string, options: DiagnosticOptions): ColumnFindings {
   const exposures = getColumnExposures(sheet, columnId);

@@ -1,4 +1,4 @@
-import type { Marker } from './records';
+import type { Marker, Scene } from './records';
 
 /** 1-based frames; `endFrame` is inclusive. */
 export type FrameRange = Readonly<{ startFrame: number; endFrame: number }>;
@@ -19,6 +19,14 @@ export function getMarkerEndFrame(marker: Pick<Marker, 'frame' | 'length'>): num
 
 export function getMarkerRange(marker: Pick<Marker, 'frame' | 'length'>): FrameRange {
   return { startFrame: marker.frame, endFrame: getMarkerEndFrame(marker) };
+}
+
+export function getSceneRange(scene: Scene): FrameRange {
+  return { startFrame: 1, endFrame: scene.lengthFrames };
+}
+
+export function getRangePastEnd(scene: Scene): FrameRange {
+  return { startFrame: scene.lengthFrames + 1, endFrame: Infinity };
 }
 
 export function countFrames(range: FrameRange): number {

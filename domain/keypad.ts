@@ -1,7 +1,7 @@
 import type { HoldInput } from './edits/holds';
 import { suggestLabel } from './exposureDefaults';
 import { getEndFrame } from './frameRange';
-import { BLANK_LABEL, incrementLabel } from './labels';
+import { BLANK_LABEL, incrementLabel, splitLabel } from './labels';
 import { MAX_TEXT_LENGTHS } from './limits';
 import type { Exposure } from './records';
 import { getColumnExposures, type Sheet } from './sheet';
@@ -73,7 +73,7 @@ export function typeLabel(state: KeypadState, label: string): KeypadState {
 
 /** The first digit replaces a suggestion's number, or all of a suggestion that has none. */
 export function typeDigit(state: KeypadState, digit: string): KeypadState {
-  const prefix = state.isLabelTyped ? state.label : (/^(.*?)\d+$/.exec(state.label)?.[1] ?? '');
+  const prefix = state.isLabelTyped ? state.label : (splitLabel(state.label)?.prefix ?? '');
   return typeLabel(state, prefix + digit);
 }
 

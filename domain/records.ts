@@ -112,6 +112,6 @@ export type ChildTableName = keyof typeof PARENT_ID_FIELDS;
 /** Returns the record whose id is `id`, or throws if `records` has none. */
 export function getRecordById<T extends { id: string }>(records: readonly T[], id: string): T {
   const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new Error(`No record has id ${id}`);
+  if (!record) throw new Error(`records has no element with id ${id}`);
   return record;
 }

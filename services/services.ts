@@ -78,6 +78,8 @@ export interface Services {
   addBackButtonListener: (listener: () => void) => () => void;
   /** Prevents the screen from sleeping until the returned function is called. */
   acquireWakeLock: () => () => void;
+  /** Themes the system's own UI, such as scroll indicators and the navigation bar. */
+  setNativeAppearance: (appearance: 'system' | 'light' | 'dark') => void;
   clock: Clock;
   createId: IdGenerator;
 }

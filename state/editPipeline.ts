@@ -10,7 +10,7 @@ import type { Repository } from '@/services/database/repository';
 import { createSerialQueue, type SerialQueue } from '@/services/serialQueue';
 import type { Clock } from '@/services/services';
 
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 import type { ToastStore } from './toastStore';
 
 interface SheetCommit {
@@ -21,9 +21,9 @@ interface SheetCommit {
 
 /** The one path of every edit: compute a change set, commit it, and only then publish it. */
 export interface EditPipeline {
-  library$: ReadonlySnapshot<Library>;
+  library$: ReadonlyObservableValue<Library>;
   /** True while an edit has been running for long enough to need an indicator. */
-  isEditSlow$: ReadonlySnapshot<boolean>;
+  isEditSlow$: ReadonlyObservableValue<boolean>;
   /** The queue of every edit and read, so that none of them sees part of another. */
   enqueueTask: SerialQueue;
   /** Runs `edit` inside a queued task. If it throws, shows the error and resolves with null. */
@@ -38,8 +38,8 @@ export function createEditPipeline(
   clock: Clock,
   toastStore: ToastStore,
 ): EditPipeline {
-  const library$ = createSnapshot(library);
-  const isEditSlow$ = createSnapshot(false);
+  const library$ = createObservableValue(library);
+  const isEditSlow$ = createObservableValue(false);
 
   async function attemptEdit<Result>(edit: () => Promise<Result>): Promise<Result | null> {
     const timeoutId = setTimeout(() => isEditSlow$.set(true), DURATIONS_MS.progressDelay);
@@ -64,8 +64,8 @@ export function createEditPipeline(
     );
     await commitChangeSet(repository, committedChangeSet);
     batch(() => {
-      // An Undo button that outlived its step would undo a different one.
-      toastStore.dismissUndoToast();
+      // An earlier edit's error or Undo button must not be read as this edit's.
+      toastStore.dismissToast();
       library$.set(applyLibraryChanges(library$.peek(), committedChangeSet));
       sheetCommit?.publishSheet(committedChangeSet);
     });

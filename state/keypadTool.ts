@@ -14,8 +14,8 @@ import {
 import { labelSchema } from '@/domain/schemas/fieldSchemas';
 import type { Sheet } from '@/domain/sheet';
 
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 import type { OverwriteConfirmer, EditApplier, SheetStore } from './sheetStore';
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
 import { type StepStates, subscribeToStepStates } from './stepStates';
 import type { ToastStore } from './toastStore';
 
@@ -25,7 +25,7 @@ import type { ToastStore } from './toastStore';
  */
 export interface KeypadTool {
   /** Null while the keypad is closed. */
-  keypad$: ReadonlySnapshot<KeypadState | null>;
+  keypad$: ReadonlyObservableValue<KeypadState | null>;
   openKeypad: () => void;
   closeKeypad: () => void;
   /** Applies a key that saves nothing. */
@@ -41,18 +41,17 @@ export function createKeypadTool(
   toastStore: ToastStore,
   confirmOverwrite: OverwriteConfirmer,
 ): KeypadTool {
-  const keypad$ = createSnapshot<KeypadState | null>(null);
+  const keypad$ = createObservableValue<KeypadState | null>(null);
   const stepStates: StepStates<KeypadState> = new WeakMap();
   let rejectedEntryCount = 0;
 
   function findLastUsedColumnId(sheet: Sheet): string | undefined {
-    const editedColumnIds = sheetStore.history$
-      .peek()
-      .undoStack.map((step) => listWrittenRecords(step.exposures)[0]?.columnId);
-    return (
-      editedColumnIds.findLast((id) => id !== undefined && sheet.exposuresByColumnId.has(id)) ??
-      sheet.columns[0]?.id
-    );
+    for (const step of sheetStore.history$.peek().undoStack.toReversed()) {
+      const columnIds = new Set(listWrittenRecords(step.exposures).map(({ columnId }) => columnId));
+      const column = columnIds.size === 1 && sheet.columns.find(({ id }) => columnIds.has(id));
+      if (column) return column.id;
+    }
+    return sheet.columns[0]?.id;
   }
 
   function enqueueKey(
@@ -80,13 +79,12 @@ export function createKeypadTool(
       return false;
     }
     const target = getHoldTarget(sheet, hold);
-    if (!state.isReplaceConfirmed && findCollisions(sheet, target).length > 0) {
-      if (!(await confirmOverwrite(sheet, target))) return false;
-      keypad$.set({ ...state, isReplaceConfirmed: true });
-    }
+    const needsConfirmation = !state.isReplaceConfirmed && findCollisions(sheet, target).length > 0;
+    if (needsConfirmation && !(await confirmOverwrite(sheet, target))) return false;
+    const isReplaceConfirmed = state.isReplaceConfirmed || needsConfirmation;
     const savedStep = await applyEdit((_sheet, createId) => {
       const step = saveHold(sheet, hold, createId);
-      stepStates.set(step, { before: state, after: nextState });
+      stepStates.set(step, { before: state, after: { ...nextState, isReplaceConfirmed } });
       return step;
     });
     return savedStep !== null;
@@ -105,22 +103,12 @@ export function createKeypadTool(
   function followStep(stepState: KeypadState | undefined): void {
     const state = keypad$.peek();
     if (!state) return;
-    if (stepState) {
-      const { columnId, frame, label, isBlankNext } = stepState;
-      // An undo can return the cursor to another column, where Replace was never confirmed.
-      const isReplaceConfirmed = state.isReplaceConfirmed && columnId === state.columnId;
-      keypad$.set({
-        ...state,
-        columnId,
-        frame,
-        label,
-        isBlankNext,
-        isLabelTyped: false,
-        isReplaceConfirmed,
-      });
-    } else if (!sheetStore.sheet$.peek()?.exposuresByColumnId.has(state.columnId)) {
-      keypad$.set(null);
-    }
+    // Any other edit may have put drawings at the cursor that the user never agreed to replace.
+    const nextState = stepState
+      ? { ...stepState, countStep: state.countStep, isLabelTyped: false }
+      : { ...state, isReplaceConfirmed: false };
+    const hasColumn = sheetStore.sheet$.peek()?.exposuresByColumnId.has(nextState.columnId);
+    keypad$.set(hasColumn ? nextState : null);
   }
 
   return {

@@ -8,7 +8,7 @@ import type { Services } from '@/services/services';
 
 import { throwIfCancelled } from './cancellation';
 import type { EditPipeline } from './editPipeline';
-import type { ReadonlySnapshot } from './snapshot';
+import type { ReadonlyObservableValue } from './observableValue';
 
 interface LibraryEditContext extends CreationContext {
   /** Reads a scene's contents. `LibraryStore.loadSheet` would deadlock inside an edit. */
@@ -33,7 +33,7 @@ export interface LibraryStore extends Pick<EditPipeline, 'library$' | 'isEditSlo
 export function createLibraryStore(
   repository: Repository,
   pipeline: EditPipeline,
-  openSheet$: ReadonlySnapshot<Sheet | null>,
+  openSheet$: ReadonlyObservableValue<Sheet | null>,
   { clock, createId }: Pick<Services, 'clock' | 'createId'>,
 ): LibraryStore {
   const { library$, isEditSlow$ } = pipeline;
@@ -63,9 +63,9 @@ export function createLibraryStore(
   }
 
   async function findScenesWithBeats(scenes: readonly Scene[]): Promise<string[]> {
-    const groups = await repository.listByParentIds(
-      'beatGroups',
-      scenes.map(({ id }) => id),
+    const sceneIds = scenes.map(({ id }) => id);
+    const groups = await pipeline.enqueueTask(() =>
+      repository.listByParentIds('beatGroups', sceneIds),
     );
     return [...new Set(groups.map(({ sceneId }) => sceneId))];
   }

@@ -1,21 +1,8 @@
 import type { ExportPlan } from '@/domain/export/exportPlan';
-import type { HtmlPrinter } from '@/domain/export/pdf/printPdf';
 import type { OutputFile, Services } from '@/services/services';
 
-import { throwIfCancelled } from './cancellation';
+import { rejectOnAbort, throwIfCancelled } from './cancellation';
 import { createProgressReporter } from './progressReporter';
-
-/** A native print job cannot be stopped, so cancelling only stops waiting for it. */
-function createCancellablePrinter(printHtml: HtmlPrinter, signal: AbortSignal): HtmlPrinter {
-  return (html, paper) =>
-    new Promise((resolve, reject) => {
-      const handleAbort = (): void => reject(new Error('signal was aborted during printHtml'));
-      signal.addEventListener('abort', handleAbort);
-      printHtml(html, paper)
-        .finally(() => signal.removeEventListener('abort', handleAbort))
-        .then(resolve, reject);
-    });
-}
 
 /**
  * Returns the file of `plan`. Writing it reports fractions from 0 to 1 to `onProgress`, then null.
@@ -31,11 +18,16 @@ export function createOutputFile(
     ...plan.file,
     writeContents: async (writeBytes) => {
       onProgress(0);
+      const writeUnlessCancelled: typeof writeBytes = (bytes) => {
+        throwIfCancelled(signal);
+        return writeBytes(bytes);
+      };
+      const reportProgress = createProgressReporter(clock, signal, onProgress);
       try {
-        await plan.writeContents(
-          writeBytes,
-          createProgressReporter(clock, signal, onProgress),
-          createCancellablePrinter(printHtml, signal),
+        // A native print job and the final PDF merge cannot be stopped, only abandoned.
+        await rejectOnAbort(
+          plan.writeContents(writeUnlessCancelled, reportProgress, printHtml),
+          signal,
         );
         throwIfCancelled(signal);
       } finally {

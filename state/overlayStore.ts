@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 
 export interface Overlay {
   id: number;
@@ -14,7 +14,7 @@ export interface Overlay {
  * because iOS refuses to present a modal while another is open or closing.
  */
 export interface OverlayStore {
-  overlays$: ReadonlySnapshot<readonly Overlay[]>;
+  overlays$: ReadonlyObservableValue<readonly Overlay[]>;
   /** Shows `element` above everything else. */
   openOverlay: (element: ReactElement) => void;
   /** Starts the exit animation, after which the host calls `removeOverlay`. */
@@ -23,7 +23,7 @@ export interface OverlayStore {
 }
 
 export function createOverlayStore(): OverlayStore {
-  const overlays$ = createSnapshot<readonly Overlay[]>([]);
+  const overlays$ = createObservableValue<readonly Overlay[]>([]);
   let lastId = 0;
   return {
     overlays$,

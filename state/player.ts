@@ -4,7 +4,7 @@ import { containsFrame, type FrameRange } from '@/domain/frameRange';
 import { getPlaybackPosition, listPlayedRanges, type PlaybackOptions } from '@/domain/playback';
 import type { Clock } from '@/services/services';
 
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 
 interface PlayerConfig {
   clock: Clock;
@@ -16,9 +16,9 @@ interface PlayerConfig {
 }
 
 export interface Player {
-  frame$: ReadonlySnapshot<number>;
-  isPlaying$: ReadonlySnapshot<boolean>;
-  options$: ReadonlySnapshot<PlaybackOptions>;
+  frame$: ReadonlyObservableValue<number>;
+  isPlaying$: ReadonlyObservableValue<boolean>;
+  options$: ReadonlyObservableValue<PlaybackOptions>;
   /** Starts from the beginning of the range if the frame is outside the range or is its last. */
   startPlayback: () => void;
   pausePlayback: () => void;
@@ -34,9 +34,9 @@ export function createPlayer({
   initialFrame,
   onFramesPlayed,
 }: PlayerConfig): Player {
-  const frame$ = createSnapshot(clamp(initialFrame, 1, lengthFrames));
-  const isPlaying$ = createSnapshot(false);
-  const options$ = createSnapshot<PlaybackOptions>({
+  const frame$ = createObservableValue(clamp(initialFrame, 1, lengthFrames));
+  const isPlaying$ = createObservableValue(false);
+  const options$ = createObservableValue<PlaybackOptions>({
     speed: 1,
     isLooping: false,
     range: { startFrame: 1, endFrame: lengthFrames },

@@ -5,13 +5,13 @@ import { canApplyCommand, type SelectionCommand } from '@/domain/edits/selection
 import type { FrameRange } from '@/domain/frameRange';
 import { expandSelection, type Selection } from '@/domain/selection';
 
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 import type { OverwriteConfirmer, SheetStore } from './sheetStore';
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
 import { type StepStates, subscribeToStepStates } from './stepStates';
 
 /** The selection of the open sheet. Every input takes effect in order, after the pending edits. */
 export interface SelectionTool {
-  selection$: ReadonlySnapshot<Selection | null>;
+  selection$: ReadonlyObservableValue<Selection | null>;
   /** Selects the whole exposures between two frames of a column, given in either order. */
   selectFrames: (columnId: string, anchorFrame: number, focusFrame: number) => void;
   /** Extends or shortens the selection to `frame`, or moves it there from another column. */
@@ -26,7 +26,7 @@ export function createSelectionTool(
   sheetStore: SheetStore,
   confirmOverwrite: OverwriteConfirmer,
 ): SelectionTool {
-  const selection$ = createSnapshot<Selection | null>(null);
+  const selection$ = createObservableValue<Selection | null>(null);
   const stepStates: StepStates<Selection> = new WeakMap();
 
   /** Publishes `requested`, expanded to whole exposures, or null if its column does not exist. */

@@ -5,7 +5,7 @@ import { ACCENT_NAMES } from '@/constants/palette';
 import { RUN_STEPS, type RunStep } from '@/domain/edits/runs';
 import type { KeyValueStorage } from '@/services/services';
 
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 import type { ToastStore } from './toastStore';
 
 const STORAGE_KEY = 'settings';
@@ -32,7 +32,7 @@ export type Settings = Readonly<InferType<typeof settingsSchema>>;
 export const DEFAULT_SETTINGS: Settings = settingsSchema.cast({});
 
 export interface SettingsStore {
-  settings$: ReadonlySnapshot<Settings>;
+  settings$: ReadonlyObservableValue<Settings>;
   /** Reads the stored settings. Each one that is missing, invalid or unreadable keeps its default. */
   loadSettings: () => Promise<void>;
   updateSettings: (changes: Partial<Settings>) => void;
@@ -53,7 +53,7 @@ export function createSettingsStore(
   storage: KeyValueStorage,
   toastStore: ToastStore,
 ): SettingsStore {
-  const settings$ = createSnapshot(DEFAULT_SETTINGS);
+  const settings$ = createObservableValue(DEFAULT_SETTINGS);
   return {
     settings$,
     loadSettings: async () =>

@@ -3,6 +3,7 @@ import { batch } from '@legendapp/state';
 import { type ChangeSet, countChangedRecords, invertChangeSet } from '@/domain/changeSet';
 import type { OverwriteTarget } from '@/domain/edits/overwriteExposures';
 import { EMPTY_HISTORY, type History, recordRedo, recordStep, recordUndo } from '@/domain/history';
+import type { Library } from '@/domain/library';
 import { getRecordById, type IdGenerator } from '@/domain/records';
 import { applyChangeSet, type Sheet } from '@/domain/sheet';
 import { assertSheetLimits } from '@/domain/sheetLimits';
@@ -11,7 +12,7 @@ import { readSheet } from '@/services/database/queries';
 import type { Repository } from '@/services/database/repository';
 
 import type { EditPipeline } from './editPipeline';
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 import type { ToastStore } from './toastStore';
 
 /**
@@ -28,19 +29,21 @@ export type OverwriteConfirmer = (sheet: Sheet, target: OverwriteTarget) => Prom
 
 /** The open sheet and its undo history. Its functions take effect in the order of their calls. */
 export interface SheetStore {
-  sheet$: ReadonlySnapshot<Sheet | null>;
-  history$: ReadonlySnapshot<History>;
+  sheet$: ReadonlyObservableValue<Sheet | null>;
+  history$: ReadonlyObservableValue<History>;
   /** Keeps the history if `sceneId` is already open. Rejects if the scene cannot be read. */
   openSheet: (sceneId: string) => Promise<void>;
   editSheet: EditApplier;
   /**
-   * Gives `command` the sheet to itself until it settles, so that it can ask the user something and
+   * Holds the edit queue until `command` settles, so that it can ask the user something and
    * then call `applyEdit` on the same sheet. Resolves with null if no sheet is open.
    */
   runCommand: <Result>(
     command: (sheet: Sheet, applyEdit: EditApplier) => Result | Promise<Result>,
   ) => Promise<Result | null>;
-  undoEdit: () => Promise<void>;
+  waitForPendingEdits: () => Promise<void>;
+  /** With `expectedStep`, does nothing unless that is still the latest step. */
+  undoEdit: (expectedStep?: ChangeSet) => Promise<void>;
   redoEdit: () => Promise<void>;
 }
 
@@ -50,8 +53,8 @@ export function createSheetStore(
   createId: IdGenerator,
   toastStore: ToastStore,
 ): SheetStore {
-  const sheet$ = createSnapshot<Sheet | null>(null);
-  const history$ = createSnapshot(EMPTY_HISTORY);
+  const sheet$ = createObservableValue<Sheet | null>(null);
+  const history$ = createObservableValue(EMPTY_HISTORY);
 
   function publishSheet(sheet: Sheet | null, history: History): void {
     batch(() => {
@@ -60,11 +63,18 @@ export function createSheetStore(
     });
   }
 
-  // A library edit that changes or deletes the open scene replaces its record. The sheet and its
-  // history are then stale.
+  // A library edit that changes or deletes the open scene replaces its record, which makes the sheet
+  // stale. A new frame rate makes the history stale, because its steps can hold generated beats.
+  let previousLibrary = pipeline.library$.peek();
   pipeline.library$.onChange((library) => {
     const sheet = sheet$.peek();
-    if (sheet && !library.scenes.includes(sheet.scene)) publishSheet(null, EMPTY_HISTORY);
+    const getFps = ({ projects }: Library): number | undefined =>
+      projects.find(({ id }) => id === sheet?.scene.projectId)?.fps;
+    const isStale =
+      sheet &&
+      (!library.scenes.includes(sheet.scene) || getFps(library) !== getFps(previousLibrary));
+    previousLibrary = library;
+    if (isStale) publishSheet(null, EMPTY_HISTORY);
   });
 
   function getOpenSheet(): Sheet {
@@ -99,17 +109,18 @@ export function createSheetStore(
       assertSheetLimits(sheet, step);
       await commitStep(step, recordStep(history$.peek(), step));
       if (undoMessage)
-        toastStore.showToast({ message: undoMessage, onUndo: () => void undoEdit() });
+        toastStore.showToast({ message: undoMessage, onUndo: () => void undoEdit(step) });
       return step;
     });
 
-  function undoEdit(): Promise<void> {
+  function undoEdit(expectedStep?: ChangeSet): Promise<void> {
     return pipeline.enqueueTask(async () => {
       const step = history$.peek().undoStack.at(-1);
-      if (step)
-        await pipeline.attemptEdit(() =>
-          commitStep(invertChangeSet(step), recordUndo(history$.peek())),
-        );
+      if (!step || (expectedStep && step !== expectedStep)) return;
+
+      await pipeline.attemptEdit(() =>
+        commitStep(invertChangeSet(step), recordUndo(history$.peek())),
+      );
     });
   }
 
@@ -135,6 +146,7 @@ export function createSheetStore(
           return null;
         }
       }),
+    waitForPendingEdits: () => pipeline.enqueueTask(() => Promise.resolve()),
     undoEdit,
     redoEdit,
   };

@@ -10,7 +10,7 @@ export type StepStates<State> = WeakMap<ChangeSet, { before: State; after: State
  * resulting sheet, or undefined if the step is not the tool's. Returns the unsubscribe function.
  */
 export function subscribeToStepStates<State>(
-  { history$, runCommand }: SheetStore,
+  { history$, waitForPendingEdits }: SheetStore,
   stepStates: StepStates<State>,
   listener: (state: State | undefined) => void,
 ): () => void {
@@ -22,5 +22,5 @@ export function subscribeToStepStates<State>(
     listener(step && stepStates.get(step)?.[isUndo ? 'before' : 'after']);
   });
   // Inputs that are still queued when the user leaves the screen need the tool's state to advance.
-  return () => void runCommand(() => undefined).then(removeListener);
+  return () => void waitForPendingEdits().then(removeListener);
 }

@@ -5,10 +5,10 @@ import type { Services } from '@/services/services';
 
 import { createEditPipeline } from './editPipeline';
 import { createLibraryStore, type LibraryStore } from './libraryStore';
+import { createObservableValue, type ObservableValue } from './observableValue';
 import { createOverlayStore, type OverlayStore } from './overlayStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createSheetStore, type SheetStore } from './sheetStore';
-import { createSnapshot, type Snapshot } from './snapshot';
 import { createToastStore, type ToastStore } from './toastStore';
 
 export interface Stores {
@@ -18,7 +18,7 @@ export interface Stores {
   overlayStore: OverlayStore;
   toastStore: ToastStore;
   /** Copied timing, which can be pasted into any column or scene. */
-  clipboard$: Snapshot<readonly Segment[]>;
+  clipboard$: ObservableValue<readonly Segment[]>;
 }
 
 /** Opens the database and loads what the first screen needs. Rejects if the database is unusable. */
@@ -42,6 +42,6 @@ export async function createStores(services: Services): Promise<Stores> {
     settingsStore,
     overlayStore: createOverlayStore(),
     toastStore,
-    clipboard$: createSnapshot<readonly Segment[]>([]),
+    clipboard$: createObservableValue<readonly Segment[]>([]),
   };
 }

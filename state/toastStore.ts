@@ -1,4 +1,4 @@
-import { createSnapshot, type ReadonlySnapshot } from './snapshot';
+import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 
 export interface Toast {
   message: string;
@@ -8,9 +8,9 @@ export interface Toast {
 }
 
 export interface ToastStore {
-  toast$: ReadonlySnapshot<Toast | null>;
+  toast$: ReadonlyObservableValue<Toast | null>;
   /** The height of the docked panel that toasts must clear; 0 when there is none. */
-  panelHeight$: ReadonlySnapshot<number>;
+  panelHeight$: ReadonlyObservableValue<number>;
   setPanelHeight: (height: number) => void;
   /** Replaces the current toast. */
   showToast: (toast: Toast) => void;
@@ -21,8 +21,8 @@ export interface ToastStore {
 }
 
 export function createToastStore(): ToastStore {
-  const toast$ = createSnapshot<Toast | null>(null);
-  const panelHeight$ = createSnapshot(0);
+  const toast$ = createObservableValue<Toast | null>(null);
+  const panelHeight$ = createObservableValue(0);
   return {
     toast$,
     panelHeight$,

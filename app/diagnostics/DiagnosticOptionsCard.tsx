@@ -1,9 +1,12 @@
 import { FormikProvider, useFormik } from 'formik';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { object } from 'yup';
 
 import { RowCard } from '@/components/Card';
+import { castIfValid } from '@/components/forms/castIfValid';
 import { NumberField } from '@/components/forms/NumberField';
+import { useStableCallback } from '@/components/hooks/useStableCallback';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { ChangeSet } from '@/domain/changeSet';
 import type { DiagnosticOptions } from '@/domain/diagnostics';
@@ -32,6 +35,19 @@ export function DiagnosticOptionsCard({ project }: { project: Project }): ReactE
       if (!changeSet) resetForm({ values: savedValues });
     },
   });
+
+  // Android's back button hides the keyboard, or leaves the screen, without blurring the input.
+  const saveTypedThreshold = useStableCallback(() => {
+    const options = castIfValid(thresholdFormSchema, form.values);
+    if (options) void saveOptions(options);
+  });
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => Keyboard.dismiss());
+    return () => {
+      subscription.remove();
+      saveTypedThreshold();
+    };
+  }, [saveTypedThreshold]);
 
   return (
     <FormikProvider value={form}>

@@ -34,7 +34,7 @@ function DiagnosticsView({ sheet, project }: OpenSheet): ReactElement {
     );
   }, [project, sheet]);
 
-  function showOnSheet({ columnId, startFrame, endFrame }: Diagnostic): void {
+  function highlightDiagnostic({ columnId, startFrame, endFrame }: Diagnostic): void {
     navigation.popTo('Sheet', {
       sceneId: sheet.scene.id,
       highlight: { columnId, startFrame, endFrame },
@@ -44,9 +44,9 @@ function DiagnosticsView({ sheet, project }: OpenSheet): ReactElement {
   const optionsCard = <DiagnosticOptionsCard project={project} />;
   const header = (
     <View style={styles.header}>
+      {isShort && optionsCard}
       <Notice message="These are review prompts, not artistic judgments or delivery approval." />
       <DiagnosticCounts diagnostics={diagnostics} />
-      {isShort && optionsCard}
       {diagnostics.length === 0 && (
         <StatusMessage
           graphic="magnifying-glass"
@@ -78,7 +78,7 @@ function DiagnosticsView({ sheet, project }: OpenSheet): ReactElement {
             }
             isFirst={diagnostics[index - 1]?.type !== diagnostic.type}
             isLast={diagnostics[index + 1]?.type !== diagnostic.type}
-            onPress={() => showOnSheet(diagnostic)}
+            onPress={() => highlightDiagnostic(diagnostic)}
           />
         )}
       />

@@ -44,7 +44,7 @@ export function ExportButtons({ isDisabled, onPress }: ExportButtonsProps): Reac
         variant={canShare ? 'secondary' : 'primary'}
         isDisabled={isDisabled}
         onPress={() => onPress('save')}
-        style={styles.saveButton}
+        style={styles.button}
       />
       {canShare && (
         <Button
@@ -52,7 +52,7 @@ export function ExportButtons({ isDisabled, onPress }: ExportButtonsProps): Reac
           icon="arrow-up-from-bracket"
           isDisabled={isDisabled}
           onPress={() => onPress('share')}
-          style={styles.shareButton}
+          style={styles.button}
         />
       )}
     </ScreenFooter>
@@ -61,6 +61,5 @@ export function ExportButtons({ isDisabled, onPress }: ExportButtonsProps): Reac
 
 const styles = StyleSheet.create({
   progress: { flex: 1, justifyContent: 'center', gap: 6, paddingRight: SPACING.sm },
-  saveButton: { flex: 1, minWidth: 152 },
-  shareButton: { flex: 1 },
+  button: { flexGrow: 1, flexShrink: 1 },
 });

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RowCard } from '@/components/Card';
 import { ListRow } from '@/components/ListRow';
 import { Notice } from '@/components/Notice';
+import { ListBottomSheet } from '@/components/overlays/ListBottomSheet';
 import { SPACING } from '@/constants/tokens';
 import type { ExportPlan } from '@/domain/export/exportPlan';
 import type { LabelChange } from '@/domain/export/xdts/cellTracks';
@@ -11,7 +12,6 @@ import { formatCount } from '@/domain/text';
 import { describeClippedEntries } from '@/helpers/exportMessages';
 import { useServices, useStores } from '@/state/contexts';
 
-import { ListBottomSheet } from './ListBottomSheet';
 import type { ExportSelection } from './useExportSelection';
 
 const EXAMPLE_CHANGE_COUNT = 3;

@@ -1,13 +1,12 @@
 import { useState } from 'react';
 
 import type { RouteParams } from '@/app/navigation/routes';
+import { ListBottomSheet } from '@/components/overlays/ListBottomSheet';
 import type { ExportFormat, ExportScope } from '@/domain/export/exportFormats';
 import { type Library, listProjectScenes } from '@/domain/library';
 import type { Project, Scene } from '@/domain/records';
 import { formatCount } from '@/domain/text';
 import { useStores } from '@/state/contexts';
-
-import { ListBottomSheet } from './ListBottomSheet';
 
 /** What the user is about to export, and the ways to change it. */
 export interface ExportSelection {

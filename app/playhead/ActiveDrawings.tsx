@@ -10,7 +10,7 @@ import { FONT_FAMILIES, RADII, TYPOGRAPHY } from '@/constants/tokens';
 import type { Column, Exposure } from '@/domain/records';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 import { findExposuresAtFrame } from '@/domain/sheetQueries';
-import type { ReadonlySnapshot } from '@/state/snapshot';
+import type { ReadonlyObservableValue } from '@/state/observableValue';
 
 const MIN_TILE_WIDTH = 60;
 const TILE_GAP = 6;
@@ -23,7 +23,7 @@ const MAX_VISIBLE_ROW_COUNTS = { tallScreen: 4.5, shortScreen: 1.5 };
 interface DrawingTileProps {
   column: Column;
   exposures: readonly Exposure[];
-  frame$: ReadonlySnapshot<number>;
+  frame$: ReadonlyObservableValue<number>;
   width: number;
   size: typeof LARGE_TILE;
 }
@@ -69,7 +69,7 @@ export function ActiveDrawings({
   frame$,
 }: {
   sheet: Sheet;
-  frame$: ReadonlySnapshot<number>;
+  frame$: ReadonlyObservableValue<number>;
 }): ReactElement {
   const { isShort } = useScreenShape();
   const [{ width }, handleLayout] = useMeasuredSize();

@@ -9,7 +9,7 @@ import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { MarkerChip, OverflowChip } from '@/components/MarkerChip';
 import type { Marker } from '@/domain/records';
 import { findMarkersAtFrame, sortManualMarkersFirst } from '@/domain/sheetQueries';
-import type { ReadonlySnapshot } from '@/state/snapshot';
+import type { ReadonlyObservableValue } from '@/state/observableValue';
 
 const CHIPS_PER_ROW = 2;
 const ROW_HEIGHT = 30;
@@ -28,7 +28,7 @@ export function ActiveMarkers({
   frame$,
 }: {
   markers: readonly Marker[];
-  frame$: ReadonlySnapshot<number>;
+  frame$: ReadonlyObservableValue<number>;
 }): ReactElement {
   const { isShort } = useScreenShape();
   const rowCount = useMemo(() => (isShort ? 1 : countReservedRows(markers)), [isShort, markers]);

@@ -9,13 +9,13 @@ import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
 import { MARKER_APPEARANCES } from '@/constants/appearances';
 import { RADII, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 import { formatTimecode } from '@/domain/timecode';
-import type { ReadonlySnapshot } from '@/state/snapshot';
+import type { ReadonlyObservableValue } from '@/state/observableValue';
 
 /** From this length, the frame number and the scene's length need a smaller size to share a line. */
 const MIN_LONG_SCENE_FRAMES = 10_000;
 
 interface FrameReadoutProps {
-  frame$: ReadonlySnapshot<number>;
+  frame$: ReadonlyObservableValue<number>;
   lengthFrames: number;
   fps: number;
   beatPulse: SharedValue<number>;
@@ -26,7 +26,7 @@ function FrameText({
   frame$,
   formatFrame,
 }: {
-  frame$: ReadonlySnapshot<number>;
+  frame$: ReadonlyObservableValue<number>;
   formatFrame: (frame: number) => string;
 }): string {
   return formatFrame(useValue(frame$.get));

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
 import { DockedPanel, DockLayout } from '@/components/DockedPanel';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
-import { useSharedSnapshot } from '@/components/hooks/useSharedSnapshot';
+import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { useTouchDownValue } from '@/components/hooks/useTouchDownValue';
 import { PillButton } from '@/components/PillButton';
 import { TitleBar } from '@/components/TitleBar';
@@ -30,7 +30,7 @@ export function PlayheadView({
   const { editSheet } = useStores().sheetStore;
   const { isLandscape, isShort } = useScreenShape();
   const { player, beatPulse } = usePlayer({ sheet, project }, initialFrame);
-  const sharedFrame = useSharedSnapshot(player.frame$);
+  const sharedFrame = useSharedObservable(player.frame$);
   const markHandlers = useTouchDownValue(player.frame$.peek, (frame) => {
     void editSheet(
       (currentSheet, createId) => addNumberedMarker(currentSheet, frame, createId),

@@ -37,7 +37,7 @@ function useForegroundPlayback({ pausePlayback }: Player): void {
   );
 }
 
-/** Stores the frame whenever the playhead comes to rest. */
+/** Stores the frame on each play, pause and paused seek. */
 function useFramePersistence({ frame$, isPlaying$ }: Player, sceneId: string): void {
   const { settingsStorage } = useServices();
   useEffect(() => {

@@ -15,7 +15,7 @@ export function useProjectMenu(): (project: Project) => void {
   const { libraryStore, overlayStore } = useStores();
   const requestConfirmation = useConfirmation();
 
-  async function confirmAndDelete(project: Project): Promise<void> {
+  async function confirmAndDeleteProject(project: Project): Promise<void> {
     const sceneCount = listProjectScenes(libraryStore.library$.peek(), project.id).length;
     const isConfirmed = await requestConfirmation({
       title: `Delete “${project.name}”?`,
@@ -49,7 +49,7 @@ export function useProjectMenu(): (project: Project) => void {
         label: 'Delete project',
         icon: 'trash',
         isDestructive: true,
-        onSelect: () => confirmAndDelete(project),
+        onSelect: () => confirmAndDeleteProject(project),
       },
     ];
     overlayStore.openOverlay(<ActionMenu title={project.name} actions={actions} />);

@@ -23,7 +23,7 @@ export function useBackupFile(): [BackupFileState, () => void] {
   // Non-null while a pick is in progress; the system picker rejects overlapping calls.
   const controllerRef = useRef<AbortController>(null);
 
-  async function pickAndValidate(signal: AbortSignal): Promise<void> {
+  async function pickAndValidateFile(signal: AbortSignal): Promise<void> {
     const file = await filePicker.pickFile();
     if (!file) return;
     const fileName = file.name;
@@ -44,7 +44,7 @@ export function useBackupFile(): [BackupFileState, () => void] {
   const chooseFile = useStableCallback(() => {
     if (controllerRef.current) return;
     controllerRef.current = new AbortController();
-    pickAndValidate(controllerRef.current.signal)
+    pickAndValidateFile(controllerRef.current.signal)
       .catch(() => setState({ status: 'validated', validation: UNREADABLE_FILE }))
       .finally(() => {
         controllerRef.current = null;

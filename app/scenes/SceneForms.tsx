@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { object } from 'yup';
 
 import { RowCard } from '@/components/Card';
+import { castIfValid } from '@/components/forms/castIfValid';
 import { FormBottomSheet } from '@/components/forms/FormBottomSheet';
-import { castIfValid } from '@/components/forms/formValues';
 import { NumberField } from '@/components/forms/NumberField';
 import { TextField } from '@/components/forms/TextField';
 import { TitledCard } from '@/components/forms/TitledCard';

@@ -1,6 +1,7 @@
 import { useAppNavigation } from '@/app/navigation/routes';
 import { ActionMenu, type MenuAction } from '@/components/overlays/ActionMenu';
 import { useConfirmation } from '@/components/overlays/ConfirmationDialog';
+import { DURATIONS_MS } from '@/constants/tokens';
 import type { ChangeSet } from '@/domain/changeSet';
 import {
   deleteScene,
@@ -34,7 +35,7 @@ export function useSceneMenu(): (scene: Scene) => void {
   const { editLibrary } = libraryStore;
   const requestConfirmation = useConfirmation();
 
-  async function duplicateAndReport(scene: Scene): Promise<void> {
+  async function duplicateSceneWithToast(scene: Scene): Promise<void> {
     const changeSet = await editLibrary(async (library, context) =>
       duplicateScene(library, await context.getSheet(scene.id), context),
     );
@@ -42,11 +43,18 @@ export function useSceneMenu(): (scene: Scene) => void {
     if (copy) toastStore.showToast({ message: `Added ${copy.name}` });
   }
 
-  async function confirmAndDelete(scene: Scene): Promise<void> {
+  async function confirmAndDeleteScene(scene: Scene): Promise<void> {
+    const timeoutId = setTimeout(
+      () => toastStore.showToast({ message: 'Counting what is in the scene…' }),
+      DURATIONS_MS.progressDelay,
+    );
     // A scene that cannot be read can still be deleted.
     const contents = await libraryStore
       .loadSheet(scene.id)
       .then(describeContents, () => 'contents');
+    clearTimeout(timeoutId);
+    toastStore.dismissToast();
+    if (!navigation.isFocused()) return;
     const isConfirmed = await requestConfirmation({
       title: `Delete “${scene.name}”?`,
       message: `Its ${contents} will be deleted too. This can’t be undone.`,
@@ -73,7 +81,7 @@ export function useSceneMenu(): (scene: Scene) => void {
         onSelect: () =>
           overlayStore.openOverlay(<SceneForm scene={scene} fps={fps} onSubmit={saveScene} />),
       },
-      { label: 'Duplicate', icon: 'copy', onSelect: () => duplicateAndReport(scene) },
+      { label: 'Duplicate', icon: 'copy', onSelect: () => duplicateSceneWithToast(scene) },
       {
         label: 'Move up',
         icon: 'arrow-up',
@@ -109,7 +117,7 @@ export function useSceneMenu(): (scene: Scene) => void {
         label: 'Delete scene',
         icon: 'trash',
         isDestructive: true,
-        onSelect: () => confirmAndDelete(scene),
+        onSelect: () => confirmAndDeleteScene(scene),
       },
     ];
     overlayStore.openOverlay(<ActionMenu title={scene.name} actions={actions} />);

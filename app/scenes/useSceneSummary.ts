@@ -31,16 +31,21 @@ export function useSceneSummary(
   const loadSummary = useCallback(
     async (signal: AbortSignal) => {
       const options = { longHoldThreshold, skipStaticColumns };
-      if (getCachedSummary(scene, options)) return;
+      const cachedSummary = getCachedSummary(scene, options);
+      if (cachedSummary) return cachedSummary;
       const sheet = await libraryStore.loadSheet(scene.id, signal);
-      summaryCache.set(scene, {
+      const summary = {
         ...options,
         overview: computeOverview(sheet, scene.lengthFrames),
         diagnosticCount: countDiagnostics(sheet, options),
-      });
+      };
+      summaryCache.set(scene, summary);
+      return summary;
     },
     [libraryStore, longHoldThreshold, scene, skipStaticColumns],
   );
-  useAsyncResult(loadSummary);
-  return getCachedSummary(scene, { longHoldThreshold, skipStaticColumns });
+  const result = useAsyncResult(loadSummary);
+  return result.status === 'fulfilled'
+    ? result.value
+    : getCachedSummary(scene, { longHoldThreshold, skipStaticColumns });
 }

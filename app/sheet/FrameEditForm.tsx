@@ -4,20 +4,22 @@ import { object, string } from 'yup';
 
 import { AppText } from '@/components/AppText';
 import { RowCard } from '@/components/Card';
+import { castIfValid } from '@/components/forms/castIfValid';
 import { FormBottomSheet } from '@/components/forms/FormBottomSheet';
-import { castIfValid } from '@/components/forms/formValues';
 import { NumberField } from '@/components/forms/NumberField';
 import { SegmentedField } from '@/components/forms/SegmentedField';
 import { TitledCard } from '@/components/forms/TitledCard';
 import { Notice } from '@/components/Notice';
 import type { ChangeSet } from '@/domain/changeSet';
-import { insertFrames, removeFrames } from '@/domain/edits/sceneFrames';
-import { containsRange, getFrameRange } from '@/domain/frameRange';
-import { LIMIT_MESSAGES } from '@/domain/limitMessages';
-import { LIMITS } from '@/domain/limits';
+import {
+  countContainedExposures,
+  getFrameCountLimit,
+  insertFrames,
+  removeFrames,
+} from '@/domain/edits/sceneFrames';
+import { getFrameRange } from '@/domain/frameRange';
 import { createFrameCountSchema } from '@/domain/schemas/fieldSchemas';
-import { getColumnExposures, type Sheet } from '@/domain/sheet';
-import { findExposuresInRange, getLastUsedFrame } from '@/domain/sheetQueries';
+import type { Sheet } from '@/domain/sheet';
 import { formatCount, formatFrameRange, formatInteger } from '@/domain/text';
 import { useStores } from '@/state/contexts';
 
@@ -35,20 +37,6 @@ interface FrameEditFormProps {
   sheet: Sheet;
   fps: number;
   frame: number;
-}
-
-/** Returns the most frames that `mode` accepts at `frame`, and the message for exceeding that. */
-function getFrameCountLimit(sheet: Sheet, frame: number, mode: unknown): [number, string] {
-  const { lengthFrames } = sheet.scene;
-  const lastUsedFrame = getLastUsedFrame(sheet);
-  if (mode === 'insert') {
-    return frame > lengthFrames
-      ? [LIMITS.endFrame - lastUsedFrame, LIMIT_MESSAGES.endFrame]
-      : [LIMITS.sceneLengthFrames - lengthFrames, LIMIT_MESSAGES.sceneLengthFrames];
-  }
-  return frame === 1
-    ? [lengthFrames - 1, 'A scene needs at least 1 frame.']
-    : [lastUsedFrame - frame + 1, `The sheet ends at frame ${lastUsedFrame}.`];
 }
 
 function FrameEditPreview({
@@ -71,9 +59,7 @@ function FrameEditPreview({
     );
   }
   const range = getFrameRange({ startFrame: frame, length: frameCount });
-  const deletedCount = sheet.columns
-    .flatMap(({ id }) => findExposuresInRange(getColumnExposures(sheet, id), range))
-    .filter((exposure) => containsRange(range, getFrameRange(exposure))).length;
+  const deletedCount = countContainedExposures(sheet, range);
   return (
     <TitledCard title={describeLength('shrinks', Math.max(lengthFrames - frameCount, frame - 1))}>
       <AppText variant="secondary">{`${upperFirst(formatFrameRange(range))} will be cut from every column. Later drawings and markers move up. Generated beats keep their tempo.`}</AppText>
@@ -92,7 +78,7 @@ export function FrameEditForm({ sheet, fps, frame }: FrameEditFormProps): ReactE
   const schema = object({
     mode: string<FrameEdit['mode']>().defined(),
     frameCount: createFrameCountSchema('This change', fps).when('mode', ([mode], countSchema) =>
-      countSchema.max(...getFrameCountLimit(sheet, frame, mode)),
+      countSchema.max(...getFrameCountLimit(sheet, frame, mode as FrameEdit['mode'])),
     ),
   });
 

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { type ReactElement, useEffect, useReducer } from 'react';
+import { type ReactElement, useEffect, useReducer, useState } from 'react';
 
 import type { SheetHighlight } from '@/app/navigation/routes';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
@@ -56,13 +56,16 @@ export function SheetEditor({
   const tools = useSheetTools();
   const { activeTool, keypadTool, selectionTool } = tools;
   const [isGutterWide, toggleGutterWidth] = useReducer((isWide: boolean) => !isWide, false);
+  // Docking a panel resizes the grid, so it waits until the finger that is selecting has lifted.
+  const [isPanelDeferred, setIsPanelDeferred] = useState(false);
+  const hasPanel = activeTool !== null && !isPanelDeferred;
 
   const rowCount = useValue(() => countRows(sheet, keypadTool.keypad$.get()?.frame));
   const grid = useGridController({
     rowCount,
     columnCount: columns.length,
     isGutterWide,
-    bottomInset: activeTool ? PANEL_INSET : toolbarInset,
+    bottomInset: hasPanel ? PANEL_INSET : toolbarInset,
   });
   const overlays = useSheetOverlays({ sheet, project }, grid, tools);
   const drag = useSelectionDrag(selectionTool, grid);
@@ -72,6 +75,7 @@ export function SheetEditor({
     grid,
     tools,
     drag,
+    onPressChange: (isPressed) => setIsPanelDeferred(isPressed && !hasPanel),
     onLongPressGutter: overlays.openNewMarkerForm,
   });
   useRevealNewColumn(columns, grid.revealColumn);
@@ -98,7 +102,7 @@ export function SheetEditor({
         fps={project.fps}
         onPressMore={overlays.openSheetMenu}
       />
-      {hasColumns && !(isShort && activeTool) && <SheetOverview sheet={sheet} grid={grid} />}
+      {hasColumns && !(isShort && hasPanel) && <SheetOverview sheet={sheet} grid={grid} />}
       <DockLayout>
         <Grid
           sheet={sheet}
@@ -114,7 +118,7 @@ export function SheetEditor({
           viewportOverlay={viewportOverlay}
         />
         {activeTool === 'keypad' && <KeypadPanel columns={columns} tool={keypadTool} />}
-        {activeTool === 'selection' && (
+        {activeTool === 'selection' && hasPanel && (
           <SelectionPanel sheet={sheet} fps={project.fps} tool={selectionTool} />
         )}
       </DockLayout>

@@ -4,7 +4,7 @@ import Animated from 'react-native-reanimated';
 
 import { FrameScrubber } from '@/components/FrameScrubber';
 import type { GridController } from '@/components/grid/useGridController';
-import { useSharedSnapshot } from '@/components/hooks/useSharedSnapshot';
+import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { createStylesHook } from '@/components/themeContext';
 import { OVERVIEW_INSET } from '@/components/TimingOverview';
 import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
@@ -26,7 +26,7 @@ function ViewportOutline({
 }): ReactElement {
   const styles = useStyles();
   const { layout, scrollY$ } = grid;
-  const scrollY = useSharedSnapshot(scrollY$);
+  const scrollY = useSharedObservable(scrollY$);
 
   const contentHeight = layout.rowCount * layout.rowHeight;
   const visibleHeight = Math.min(grid.viewportHeight - grid.bottomInset, contentHeight);

@@ -1,3 +1,5 @@
+import type { ReactElement } from 'react';
+
 import { SheetGuide } from '@/app/guide/SheetGuide';
 import { useAppNavigation } from '@/app/navigation/routes';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
@@ -42,8 +44,13 @@ export function useSheetOverlays(
   tools: SheetTools,
 ): SheetOverlays {
   const navigation = useAppNavigation();
-  const { sheetStore, overlayStore } = useStores();
-  const { openOverlay } = overlayStore;
+  const { sheetStore, overlayStore, toastStore } = useStores();
+
+  function openOverlay(element: ReactElement): void {
+    // A form shows the sheet as it was on opening, which an undo would make stale.
+    toastStore.dismissUndoToast();
+    overlayStore.openOverlay(element);
+  }
 
   function highlightRange(range: FrameRange): void {
     navigation.setParams({ highlight: { ...range, columnId: null } });
@@ -86,6 +93,7 @@ export function useSheetOverlays(
         openOverlay(
           <MarkerList
             title="Markers"
+            emptyTitle="No markers yet"
             markers={sheet.markers}
             onSelect={(marker) => highlightRange(getMarkerRange(marker))}
           />,
@@ -115,9 +123,12 @@ export function useSheetOverlays(
     openExposureForm: useStableCallback((column, frame) =>
       openOverlay(<ExposureForm sheet={sheet} fps={fps} column={column} frame={frame} />),
     ),
-    openFrameEditForm: useStableCallback((frame) =>
-      openOverlay(<FrameEditForm sheet={sheet} fps={fps} frame={frame} />),
-    ),
+    openFrameEditForm: useStableCallback((frame) => {
+      // The edit moves the frames under a cursor or a selection.
+      tools.keypadTool.closeKeypad();
+      tools.selectionTool.clearSelection();
+      openOverlay(<FrameEditForm sheet={sheet} fps={fps} frame={frame} />);
+    }),
     openNewMarkerForm: useStableCallback((frame = grid.getTopFrame()) =>
       openOverlay(<MarkerForm frame={frame} fps={fps} />),
     ),
@@ -126,6 +137,7 @@ export function useSheetOverlays(
       openOverlay(
         <MarkerList
           title={`Markers on frame ${frame}`}
+          emptyTitle="No marker starts here"
           markers={findMarkersStartingAtFrame(sheet.markers, frame)}
           onSelect={openMarkerForm}
         />,

@@ -5,6 +5,7 @@ import { useColorScheme } from 'react-native';
 
 import { ThemeContext } from '@/components/themeContext';
 import { getTheme } from '@/constants/theme';
+import { useServices } from '@/state/contexts';
 import type { Settings } from '@/state/settingsStore';
 
 export function ThemeProvider({
@@ -15,6 +16,8 @@ export function ThemeProvider({
   const systemAppearance = useColorScheme();
   const isDark = (appearance === 'system' ? systemAppearance : appearance) === 'dark';
   const theme = getTheme(isDark, accent);
+  const { setNativeAppearance } = useServices();
+  useEffect(() => setNativeAppearance(appearance), [appearance, setNativeAppearance]);
 
   // The root view shows behind the screens while the device rotates.
   useEffect(() => {

@@ -14,8 +14,8 @@ export function DeleteButton({
   onDelete: () => Promise<ChangeSet | null>;
 }): ReactElement {
   const { closeOverlay } = useCurrentOverlay();
-  const [deleteAndClose] = useExclusiveAction(async () => {
+  const [deleteRecord] = useExclusiveAction(async () => {
     if (await onDelete()) closeOverlay();
   });
-  return <Button label={label} variant="danger" onPress={deleteAndClose} />;
+  return <Button label={label} variant="danger" onPress={deleteRecord} />;
 }

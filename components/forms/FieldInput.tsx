@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
-import { useFormField } from './formValues';
+import { useFormField } from './useFormField';
 
 /** An input bound to the formik field `name`. */
 export function FieldInput({

@@ -66,7 +66,7 @@ export function FormBottomSheet<Values extends FormikValues, Input>({
   return (
     <BottomSheet
       title={title}
-      primaryAction={{ label: submitLabel, icon: 'check', onPress: () => void form.submitForm() }}
+      primaryAction={{ label: submitLabel, onPress: () => void form.submitForm() }}
       onDismiss={() => void dismissForm()}
     >
       <BottomSheetScrollView>

@@ -7,7 +7,7 @@ import { RADII, SIZES, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 
 import { FieldInput } from './FieldInput';
 import { FIELD_CONTROL_WIDTH, FieldRow } from './FieldRow';
-import { useFormField } from './formValues';
+import { useFormField } from './useFormField';
 
 const TEXT_WIDTH = FIELD_CONTROL_WIDTH - 2 * SPACING.sm;
 const TEXT_METRICS = { ...LABEL_METRICS, maxFontSize: TYPOGRAPHY.monoValue.fontSize };

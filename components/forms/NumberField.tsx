@@ -10,7 +10,7 @@ import { parseFrameCount, parseInteger } from '@/domain/schemas/numberParsing';
 
 import { FieldInput } from './FieldInput';
 import { FIELD_CONTROL_WIDTH, FieldRow } from './FieldRow';
-import { useFormField } from './formValues';
+import { useFormField } from './useFormField';
 
 const INPUT_WIDTH = FIELD_CONTROL_WIDTH - 2 * SIZES.touchTarget;
 const KEYBOARD_WITH_PLUS = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';

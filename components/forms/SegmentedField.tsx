@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import { type Option, SegmentedControl } from '@/components/SegmentedControl';
 
-import { useFormField } from './formValues';
+import { useFormField } from './useFormField';
 
 interface SegmentedFieldProps<Value> {
   name: string;

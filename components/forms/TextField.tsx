@@ -9,7 +9,7 @@ import { SIZES, SPACING } from '@/constants/tokens';
 
 import { FieldError } from './FieldError';
 import { FieldInput } from './FieldInput';
-import { useFormField } from './formValues';
+import { useFormField } from './useFormField';
 
 interface TextFieldProps {
   name: string;

@@ -6,7 +6,7 @@ import { createStylesHook, useTheme } from '@/components/themeContext';
 import { FONT_FAMILIES } from '@/constants/tokens';
 import { getColumnExposures } from '@/domain/sheet';
 import { findTopExposure } from '@/domain/sheetQueries';
-import type { ReadonlySnapshot } from '@/state/snapshot';
+import type { ReadonlyObservableValue } from '@/state/observableValue';
 
 import { ColumnViewport } from './ColumnViewport';
 import { SPAN_INSET_X } from './ExposureSpan';
@@ -55,7 +55,7 @@ const CarriedLabel = memo(function CarriedLabel({
 });
 
 interface CarriedLabelsProps {
-  scrollY$: ReadonlySnapshot<number>;
+  scrollY$: ReadonlyObservableValue<number>;
 }
 
 function CarriedLabelRow({

@@ -12,7 +12,7 @@ import type { Sheet } from '@/domain/sheet';
 
 import { BlockList } from './BlockList';
 import { CarriedLabels } from './CarriedLabels';
-import { ColumnScrollCues } from './ColumnScrollCues';
+import { ColumnScrollIndicators } from './ColumnScrollIndicators';
 import {
   GridContext,
   type GridContextValue,
@@ -81,7 +81,7 @@ const GridBody = memo(function GridBody({
         <CarriedLabels scrollY$={scrollY$} />
         <OverlayOutlet name="viewportOverlay" />
       </View>
-      {layout.maxScrollX > 0 && <ColumnScrollCues layout={layout} scrollX={scrollX} />}
+      {layout.maxScrollX > 0 && <ColumnScrollIndicators layout={layout} scrollX={scrollX} />}
     </View>
   );
 });

@@ -9,7 +9,7 @@ import type { GridTarget } from './gridLayout';
 import type { GridController } from './useGridController';
 
 const MAX_TAP_DISTANCE = 10;
-/** A touch that lands this soon after the rows coasted is there to stop them, and is not a tap. */
+/** A touch that lands this soon after a momentum scroll event stops the scroll, and is not a tap. */
 const MOMENTUM_TIMEOUT_MS = 80;
 
 interface GridGesture {

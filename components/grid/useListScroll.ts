@@ -2,7 +2,7 @@ import type { LegendListRef } from '@legendapp/list/react-native';
 import { type RefObject, useEffect, useRef, useState } from 'react';
 
 import { useStableCallback } from '@/components/hooks/useStableCallback';
-import { createSnapshot, type ReadonlySnapshot } from '@/state/snapshot';
+import { createObservableValue, type ReadonlyObservableValue } from '@/state/observableValue';
 
 const SCROLL_RETRY_DELAY_MS = 50;
 
@@ -10,7 +10,7 @@ const SCROLL_RETRY_DELAY_MS = 50;
 export interface ListScroll {
   listRef: RefObject<LegendListRef | null>;
   /** Takes a requested offset at once, because the scroll event arrives a frame later. */
-  scrollY$: ReadonlySnapshot<number>;
+  scrollY$: ReadonlyObservableValue<number>;
   handleScroll: (offset: number) => void;
   scrollToOffset: (offset: number) => void;
 }
@@ -18,7 +18,7 @@ export interface ListScroll {
 /** Tracks and sets the vertical offset of a list that can scroll as far as `maxOffset`. */
 export function useListScroll(maxOffset: number): ListScroll {
   const listRef = useRef<LegendListRef>(null);
-  const [scrollY$] = useState(() => createSnapshot(0));
+  const [scrollY$] = useState(() => createObservableValue(0));
   const reportedOffsetRef = useRef(0);
   const pendingRef = useRef<{ offset: number; timeoutId: ReturnType<typeof setTimeout> }>(null);
 

@@ -24,7 +24,7 @@ const MIN_DISMISS_VELOCITY = 800;
 interface BottomSheetProps extends PropsWithChildren {
   title: string;
   /** The round button on the right of the title. */
-  primaryAction?: { label: string; icon: string; onPress: () => void };
+  primaryAction?: { label: string; onPress: () => void };
   /** Called on Close, a backdrop press, a downward drag or the back button. Defaults to closing. */
   onDismiss?: () => void;
 }
@@ -83,7 +83,12 @@ export function BottomSheet({
                   <OverlayTitle title={title} maxLineCount={2} style={styles.title} />
                   <View style={styles.primaryAction}>
                     {primaryAction && (
-                      <IconButton {...primaryAction} variant="primary" size={HEADER_BUTTON_SIZE} />
+                      <IconButton
+                        {...primaryAction}
+                        icon="check"
+                        variant="primary"
+                        size={HEADER_BUTTON_SIZE}
+                      />
                     )}
                   </View>
                 </View>

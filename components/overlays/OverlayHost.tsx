@@ -7,7 +7,7 @@ import { DURATIONS_MS } from '@/constants/tokens';
 import { useStores } from '@/state/contexts';
 import type { Overlay } from '@/state/overlayStore';
 
-import { OverlayContext } from './overlayContext';
+import { IsCoveredContext, OverlayContext } from './overlayContext';
 
 function OverlayLayer({
   overlay: { id, element, isClosing },
@@ -48,7 +48,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       <View aria-hidden={overlays.length > 0} collapsable={false} style={styles.content}>
-        {children}
+        <IsCoveredContext value={overlays.length > 0}>{children}</IsCoveredContext>
       </View>
       {overlays.map((overlay, index) => (
         <OverlayLayer key={overlay.id} overlay={overlay} isCovered={index < overlays.length - 1} />

@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import type { SharedValue } from 'react-native-reanimated';
 
 import { createRequiredContext } from '@/state/requiredContext';
@@ -11,3 +12,6 @@ interface CurrentOverlay {
 
 export const [OverlayContext, useCurrentOverlay] =
   createRequiredContext<CurrentOverlay>('OverlayContext');
+
+/** True for the screens while any overlay is open. */
+export const IsCoveredContext = createContext(false);

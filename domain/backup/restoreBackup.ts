@@ -3,7 +3,7 @@ import { copySheet, createIdMapper, insertProjects } from '@/domain/edits/copyRe
 import type { Library } from '@/domain/library';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import type { IdGenerator } from '@/domain/records';
-import { createUniqueName } from '@/domain/text';
+import { createUniqueName } from '@/domain/uniqueNames';
 
 import type { Backup } from './backupFormat';
 

@@ -4,7 +4,7 @@ import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import { type Column, getRecordById, type IdGenerator } from '@/domain/records';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 import { assertEntryCapacity } from '@/domain/sheetLimits';
-import { createCopyName } from '@/domain/text';
+import { createCopyName } from '@/domain/uniqueNames';
 
 import { copyExposures, createIdMapper } from './copyRecords';
 import { getNextOrder, insertRecordAfter, moveRecord } from './ordering';

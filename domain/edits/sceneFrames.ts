@@ -1,8 +1,15 @@
 import { type ChangeSet, type RecordChanges, updateRecord } from '@/domain/changeSet';
-import { getMarkerEndFrame } from '@/domain/frameRange';
-import { assertWithinLimit } from '@/domain/limits';
+import {
+  containsRange,
+  type FrameRange,
+  getFrameRange,
+  getMarkerEndFrame,
+} from '@/domain/frameRange';
+import { LIMIT_MESSAGES } from '@/domain/limitMessages';
+import { assertWithinLimit, LIMITS } from '@/domain/limits';
 import type { Exposure, Marker, MarkerKind } from '@/domain/records';
-import { listExposures, type Sheet } from '@/domain/sheet';
+import { getColumnExposures, listExposures, type Sheet } from '@/domain/sheet';
+import { findExposuresInRange, getLastUsedFrame } from '@/domain/sheetQueries';
 
 /** These last as long as their recording, whatever happens to the frames around them. */
 const RECORDED_MARKER_KINDS: readonly MarkerKind[] = ['dialogue', 'sound'];
@@ -83,4 +90,29 @@ export function removeFrames(sheet: Sheet, startFrame: number, frameCount: numbe
   return remapSheet(sheet, (frame) =>
     frame > startFrame ? Math.max(frame - frameCount, startFrame) : frame,
   );
+}
+
+/** Returns the most frames that `mode` accepts at `frame`, and the message for exceeding that. */
+export function getFrameCountLimit(
+  sheet: Sheet,
+  frame: number,
+  mode: 'insert' | 'remove',
+): [number, string] {
+  const { lengthFrames } = sheet.scene;
+  const lastUsedFrame = getLastUsedFrame(sheet);
+  if (mode === 'insert') {
+    return frame > lengthFrames
+      ? [LIMITS.endFrame - lastUsedFrame, LIMIT_MESSAGES.endFrame]
+      : [LIMITS.sceneLengthFrames - lengthFrames, LIMIT_MESSAGES.sceneLengthFrames];
+  }
+  return frame === 1
+    ? [lengthFrames - 1, 'A scene needs at least 1 frame.']
+    : [lastUsedFrame - frame + 1, `The sheet ends at frame ${lastUsedFrame}.`];
+}
+
+/** Counts the exposures that removing the frames of `range` would delete. */
+export function countContainedExposures(sheet: Sheet, range: FrameRange): number {
+  return sheet.columns
+    .flatMap(({ id }) => findExposuresInRange(getColumnExposures(sheet, id), range))
+    .filter((exposure) => containsRange(range, getFrameRange(exposure))).length;
 }

@@ -3,7 +3,7 @@ import { type CreationContext, type Library, listProjectScenes } from '@/domain/
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import { getRecordById, type Scene } from '@/domain/records';
 import type { Sheet } from '@/domain/sheet';
-import { createCopyName } from '@/domain/text';
+import { createCopyName } from '@/domain/uniqueNames';
 
 import { copySheet, createIdMapper, insertSheets } from './copyRecords';
 import { getNextOrder, insertRecordAfter, moveRecord } from './ordering';

@@ -30,13 +30,13 @@ export interface SelectionCommand {
   buildChangeSet: (sheet: Sheet, selection: Selection, createId: IdGenerator) => ChangeSet;
   /** The frames to select afterwards. Omitted if they are the same. */
   getNextRange?: (sheet: Sheet, selection: Selection, changeSet: ChangeSet) => FrameRange;
-  /** Present if the user must confirm replacing what is in the way. */
+  /** Present if the user must confirm replacing colliding exposures. */
   getOverwriteTarget?: (selection: Selection) => OverwriteTarget;
   acceptsOverlaps?: boolean;
 }
 
 export function canApplyCommand(
-  command: Pick<SelectionCommand, 'hasEffect' | 'acceptsOverlaps'>,
+  command: SelectionCommand,
   sheet: Sheet,
   selection: Selection,
 ): boolean {
@@ -46,7 +46,12 @@ export function canApplyCommand(
   );
 }
 
-export function hasSelectedExposures(sheet: Sheet, selection: Selection): boolean {
+/** True if the selection can be copied, repeated or fitted. */
+export function hasEditableExposures(sheet: Sheet, selection: Selection): boolean {
+  return hasSelectedExposures(sheet, selection) && !containsOverlap(sheet, selection);
+}
+
+function hasSelectedExposures(sheet: Sheet, selection: Selection): boolean {
   return listSelectedExposures(sheet, selection).length > 0;
 }
 

@@ -8,18 +8,15 @@ import {
   type FrameRange,
   getFrameRange,
   getMarkerRange,
+  getRangePastEnd,
   intersectRanges,
 } from '@/domain/frameRange';
-import type { Column, Exposure, Marker, Scene } from '@/domain/records';
+import type { Column, Exposure, Marker } from '@/domain/records';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 import { findExposuresInRange, findMarkersInRange } from '@/domain/sheetQueries';
 
 /** One block is one printed page. */
 export const FRAMES_PER_BLOCK = 48;
-
-export function getSceneRange(scene: Scene): FrameRange {
-  return { startFrame: 1, endFrame: scene.lengthFrames };
-}
 
 export function splitIntoBlocks({ startFrame, endFrame }: FrameRange): FrameRange[] {
   return range(startFrame, endFrame + 1, FRAMES_PER_BLOCK).map((blockStartFrame) => ({
@@ -62,7 +59,7 @@ export function walkMarkers(sheet: Sheet, block: FrameRange): Marker[][] {
 
 /** Counts the exposures and markers that have a frame after the scene's last. */
 export function countEntriesPastEnd(sheet: Sheet): number {
-  const frames = { startFrame: sheet.scene.lengthFrames + 1, endFrame: Infinity };
+  const frames = getRangePastEnd(sheet.scene);
   return (
     sumBy(sheet.columns, (column) => findColumnExposures(sheet, column, frames).length) +
     findMarkersInRange(sheet.markers, frames).length

@@ -1,18 +1,13 @@
 import { unparse } from 'papaparse';
 
 import type { FrameRange } from '@/domain/frameRange';
+import { getSceneRange } from '@/domain/frameRange';
 import type { Column, Marker } from '@/domain/records';
 import type { ProjectContents, Sheet } from '@/domain/sheet';
 import { formatTimecode } from '@/domain/timecode';
 
 import type { ExportScope } from './exportFormats';
-import {
-  getSceneRange,
-  listFrames,
-  splitIntoBlocks,
-  walkExposures,
-  walkMarkers,
-} from './frameWalk';
+import { listFrames, splitIntoBlocks, walkExposures, walkMarkers } from './frameWalk';
 import type { LazyText } from './lazyText';
 
 /** Excel reads a CSV file as UTF-8 only if it starts with this. */

@@ -54,6 +54,7 @@ export async function createFakeServices(projects: readonly ProjectContents[] = 
     screenReader: { announceMessage: jest.fn(), focusView: jest.fn() },
     ...createFakeBackButton(),
     acquireWakeLock: jest.fn(() => jest.fn()),
+    setNativeAppearance: jest.fn(),
     clock: createFakeClock(),
     createId,
   };

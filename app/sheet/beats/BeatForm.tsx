@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { object } from 'yup';
 
 import { RowCard } from '@/components/Card';
+import { castIfValid } from '@/components/forms/castIfValid';
 import { FormBottomSheet } from '@/components/forms/FormBottomSheet';
-import { castIfValid } from '@/components/forms/formValues';
 import { InlineTextField } from '@/components/forms/InlineTextField';
 import { NumberField } from '@/components/forms/NumberField';
 import { countBeats, needsBeatsPerBar } from '@/domain/beats';

@@ -5,7 +5,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { FieldError } from '@/components/forms/FieldError';
 import { FieldInput } from '@/components/forms/FieldInput';
-import { useFormField } from '@/components/forms/formValues';
+import { useFormField } from '@/components/forms/useFormField';
 import { useTouchDownValue } from '@/components/hooks/useTouchDownValue';
 import { Icon } from '@/components/Icon';
 import { createStylesHook, useTheme } from '@/components/themeContext';

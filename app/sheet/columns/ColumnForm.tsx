@@ -8,8 +8,8 @@ import { SwatchPicker } from '@/components/SwatchPicker';
 import { useTheme } from '@/components/themeContext';
 import { TilePicker } from '@/components/TilePicker';
 import { COLUMN_TYPE_APPEARANCES } from '@/constants/appearances';
-import { ACCENT_NAMES } from '@/constants/palette';
 import {
+  findColourName,
   getDefaultColumnName,
   getNextColumnColour,
   getStoredColour,
@@ -81,7 +81,7 @@ export function ColumnForm({ columns, column }: ColumnFormProps): ReactElement {
           <TitledCard title="Colour">
             <SwatchPicker
               label="Colour"
-              value={ACCENT_NAMES.find((name) => getStoredColour(name) === values.colour)}
+              value={findColourName(values.colour)}
               onChange={(name) => void setFieldValue('colour', getStoredColour(name))}
             />
           </TitledCard>

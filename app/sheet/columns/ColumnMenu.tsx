@@ -28,7 +28,7 @@ export function ColumnMenu({
   const { columns } = shownSheet;
   const exposureCount = getColumnExposures(shownSheet, column.id).length;
 
-  async function confirmAndDelete(): Promise<void> {
+  async function confirmAndDeleteColumn(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Delete “${column.name}”?`,
       message:
@@ -85,7 +85,12 @@ export function ColumnMenu({
       isDisabled: exposureCount === 0,
       onSelect: onSelectAll,
     },
-    { label: 'Delete column', icon: 'trash', isDestructive: true, onSelect: confirmAndDelete },
+    {
+      label: 'Delete column',
+      icon: 'trash',
+      isDestructive: true,
+      onSelect: confirmAndDeleteColumn,
+    },
   ];
   return <ActionMenu title={column.name} actions={actions} />;
 }

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 
+import { RangePreview } from '@/app/sheet/RangePreview';
+import { castIfValid } from '@/components/forms/castIfValid';
 import { DeleteButton } from '@/components/forms/DeleteButton';
 import { FormBottomSheet } from '@/components/forms/FormBottomSheet';
-import { castIfValid } from '@/components/forms/formValues';
 import { SegmentedField } from '@/components/forms/SegmentedField';
 import type { ChangeSet } from '@/domain/changeSet';
 import { deleteExposure, getHoldTarget, saveHold } from '@/domain/edits/holds';
+import { findCollisions } from '@/domain/edits/overwriteExposures';
 import { getRunRange, getRunTarget, saveRun } from '@/domain/edits/runs';
-import { getFrameRange } from '@/domain/frameRange';
+import { containsRange, getFrameRange } from '@/domain/frameRange';
 import type { Column } from '@/domain/records';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 import { findTopExposure } from '@/domain/sheetQueries';
@@ -19,8 +21,8 @@ import {
   type ExposureFormInput,
 } from './exposureFormSchema';
 import { getInitialExposureValues } from './exposureFormValues';
-import { RangePreview, RunChips } from './ExposurePreview';
 import { HoldFields } from './HoldFields';
+import { RunChips } from './RunChips';
 import { RunFields } from './RunFields';
 import { useOverwriteConfirmation } from './useOverwriteConfirmation';
 
@@ -60,7 +62,14 @@ export function ExposureForm({
         return applyEdit((_sheet, createId) => saveHold(sheet, hold, createId));
       }
       const run = buildRunInput(input, columnId);
-      if (!(await confirmOverwrite(sheet, getRunTarget(run)))) return null;
+      const target = getRunTarget(run);
+      // A run that covers the tapped exposure is an edit of it, so only other exposures collide.
+      const coversEdited =
+        editedExposure && containsRange(target.range, getFrameRange(editedExposure));
+      const hasCollision = findCollisions(sheet, target).some(
+        ({ id }) => !coversEdited || id !== editedExposure.id,
+      );
+      if (hasCollision && !(await confirmOverwrite(sheet, target))) return null;
       if (run.step !== runStep) settingsStore.updateSettings({ runStep: run.step });
       return applyEdit((_sheet, createId) => saveRun(sheet, run, createId));
     });
@@ -81,7 +90,7 @@ export function ExposureForm({
             onDelete={() =>
               sheetStore.editSheet(
                 (sheet) => deleteExposure(sheet, editedExposure),
-                `Deleted drawing ${editedExposure.label}`,
+                `Deleted exposure ${editedExposure.label}`,
               )
             }
           />

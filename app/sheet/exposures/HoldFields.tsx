@@ -1,5 +1,5 @@
 import { useFormikContext } from 'formik';
-import type { ReactElement } from 'react';
+import { type ReactElement, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { RowCard } from '@/components/Card';
@@ -19,9 +19,15 @@ const MARK_OPTIONS: readonly Option<DrawingMark>[] = [
 ];
 
 export function HoldFields({ column, fps }: { column: Column; fps: number }): ReactElement {
-  const { values, initialValues, setFieldValue } = useFormikContext<ExposureFormValues>();
+  const { values, setFieldValue } = useFormikContext<ExposureFormValues>();
   const label = values.label.trim();
-  const drawingLabel = initialValues.label === BLANK_LABEL ? '' : initialValues.label;
+  const labelBeforeBlankRef = useRef('');
+
+  function setBlank(isBlank: boolean): void {
+    if (isBlank) labelBeforeBlankRef.current = values.label;
+    void setFieldValue('label', isBlank ? BLANK_LABEL : labelBeforeBlankRef.current);
+  }
+
   return (
     <RowCard>
       <InlineTextField name="label" label="Drawing label" />
@@ -38,7 +44,7 @@ export function HoldFields({ column, fps }: { column: Column; fps: number }): Re
         title="Blank"
         subtitle="Deliberately empty frames"
         value={label === BLANK_LABEL}
-        onChange={(isBlank) => void setFieldValue('label', isBlank ? BLANK_LABEL : drawingLabel)}
+        onChange={setBlank}
       />
     </RowCard>
   );

@@ -2,6 +2,7 @@ import { useFormikContext } from 'formik';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { REPEAT_OPTIONS } from '@/app/sheet/repeatOptions';
 import { RowCard } from '@/components/Card';
 import { FIELD_CONTROL_WIDTH, FieldRow } from '@/components/forms/FieldRow';
 import { InlineTextField } from '@/components/forms/InlineTextField';
@@ -13,11 +14,6 @@ import { DRAWING_COUNT_BOUNDS, FIRST_NUMBER_BOUNDS } from './exposureFormSchema'
 import type { ExposureFormValues } from './exposureFormValues';
 
 const STEP_OPTIONS = RUN_STEPS.map((step) => ({ value: step, label: `${step}s` }));
-
-export const REPEAT_OPTIONS = [
-  { value: 'loop', label: 'Loop' },
-  { value: 'pingPong', label: 'Ping-pong' },
-];
 
 export function RunFields({ sceneLengthFrames }: { sceneLengthFrames: number }): ReactElement {
   const { values } = useFormikContext<ExposureFormValues>();

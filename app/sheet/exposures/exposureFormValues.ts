@@ -1,7 +1,7 @@
 import type { RepeatMode } from '@/domain/edits/repeatPattern';
 import type { RunStep } from '@/domain/edits/runs';
 import { suggestHoldLength, suggestLabel } from '@/domain/exposureDefaults';
-import type { DrawingMark } from '@/domain/labels';
+import { type DrawingMark, splitLabel } from '@/domain/labels';
 import type { Exposure } from '@/domain/records';
 import { findTopExposure } from '@/domain/sheetQueries';
 
@@ -30,16 +30,16 @@ export function getInitialExposureValues(
 ): ExposureFormValues {
   const exposure = findTopExposure(exposures, frame);
   const label = exposure?.label ?? suggestLabel(exposures, frame);
-  const [, labelPrefix = '', firstNumber = '1'] = /^(.*?)0*(\d{1,9})$/.exec(label) ?? [];
+  const { prefix = '', digits = '1' } = splitLabel(label) ?? {};
   return {
     mode: 'hold',
     startFrame: String(exposure?.startFrame ?? frame),
     label,
     length: String(exposure?.length ?? suggestHoldLength(exposures, frame)),
     drawingCount: String(DEFAULT_DRAWING_COUNT),
-    firstNumber,
+    firstNumber: String(Number(digits)),
     step,
-    labelPrefix,
+    labelPrefix: prefix,
     repeatMode: 'off',
     endFrame: '',
   };

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text } from 'react-native';
 
-import { KeyRow, PanelKey } from '@/app/sheet/PanelParts';
+import { KeyRow, PanelKey } from '@/app/sheet/PanelKey';
 import { AppText } from '@/components/AppText';
 import { Icon } from '@/components/Icon';
 import { useTheme } from '@/components/themeContext';

@@ -2,7 +2,7 @@ import { useValue } from '@legendapp/state/react';
 import { memo, type ReactElement, useReducer } from 'react';
 import { View } from 'react-native';
 
-import { PanelHeader } from '@/app/sheet/PanelParts';
+import { PanelHeader } from '@/app/sheet/PanelHeader';
 import { AppText } from '@/components/AppText';
 import { DockedPanel } from '@/components/DockedPanel';
 import { fitFontSize, LABEL_METRICS } from '@/components/grid/fitFontSize';
@@ -44,6 +44,7 @@ function EntryOptions({ tool }: { tool: KeypadTool }): ReactElement {
       />
       <PillButton
         label="Blank"
+        isChecked={isBlankNext}
         variant={isBlankNext ? 'primary' : 'neutral'}
         isCompact
         onPress={() => tool.updateKeypad(toggleBlank)}

@@ -1,13 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { RowCardItem } from '@/components/Card';
-import { useBottomPadding } from '@/components/hooks/useBottomPadding';
-import { ListRow } from '@/components/ListRow';
+import type { ListRowProps } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { BottomSheetScrollView } from '@/components/overlays/BottomSheetScrollView';
-import { useCurrentOverlay } from '@/components/overlays/overlayContext';
-import { ScreenList } from '@/components/ScreenList';
+import { ListBottomSheet } from '@/components/overlays/ListBottomSheet';
 import { StatusMessage } from '@/components/StatusMessage';
 import { useTheme } from '@/components/themeContext';
 import { MARKER_APPEARANCES } from '@/constants/appearances';
@@ -15,67 +11,51 @@ import { getMarkerRange } from '@/domain/frameRange';
 import type { Marker } from '@/domain/records';
 import { formatFrameRange } from '@/domain/text';
 
-const ESTIMATED_ROW_HEIGHT = 60;
-const MAX_HEIGHT_RATIO = 0.7;
-
 interface MarkerListProps {
   title: string;
+  emptyTitle: string;
   markers: readonly Marker[];
   onSelect: (marker: Marker) => void;
 }
 
-export function MarkerList({ title, markers, onSelect }: MarkerListProps): ReactElement {
+export function MarkerList({
+  title,
+  emptyTitle,
+  markers,
+  onSelect,
+}: MarkerListProps): ReactElement {
   const { getPaletteTone } = useTheme();
-  const { closeOverlay } = useCurrentOverlay();
-  const bottomPadding = useBottomPadding();
-  // A virtualised list has no height of its own. The extra row leaves room for wrapped text.
-  const height = Math.min(
-    (markers.length + 1) * ESTIMATED_ROW_HEIGHT + bottomPadding,
-    useWindowDimensions().height * MAX_HEIGHT_RATIO,
-  );
 
-  function renderMarker(marker: Marker, index: number): ReactElement {
+  function describeMarker(marker: Marker): ListRowProps {
     const { label, icon, colourName } = MARKER_APPEARANCES[marker.kind];
-    return (
-      <RowCardItem isFirst={index === 0} isLast={index === markers.length - 1}>
-        <ListRow
-          icon={icon}
-          tone={getPaletteTone(colourName)}
-          title={marker.text}
-          subtitle={`${label} · ${formatFrameRange(getMarkerRange(marker))}`}
-          hasChevron
-          onPress={() => {
-            closeOverlay();
-            onSelect(marker);
-          }}
-        />
-      </RowCardItem>
-    );
+    const subtitle = `${label} · ${formatFrameRange(getMarkerRange(marker))}`;
+    return {
+      icon,
+      tone: getPaletteTone(colourName),
+      title: marker.text,
+      subtitle,
+      hasChevron: true,
+    };
   }
 
+  if (markers.length > 0)
+    return (
+      <ListBottomSheet
+        title={title}
+        items={markers}
+        describeItem={describeMarker}
+        onSelect={onSelect}
+      />
+    );
   return (
     <BottomSheet title={title}>
-      {markers.length === 0 ? (
-        <BottomSheetScrollView>
-          <StatusMessage
-            graphic="location-dot"
-            title="No markers yet"
-            message="Tap + Marker, or long-press the strip on the right of the sheet."
-          />
-        </BottomSheetScrollView>
-      ) : (
-        <View style={[styles.list, { height }]}>
-          <ScreenList
-            items={markers}
-            getKey={({ id }) => id}
-            renderItem={renderMarker}
-            estimatedItemHeight={ESTIMATED_ROW_HEIGHT}
-            bottomInset={bottomPadding}
-          />
-        </View>
-      )}
+      <BottomSheetScrollView>
+        <StatusMessage
+          graphic="location-dot"
+          title={emptyTitle}
+          message="Tap + Marker, or press and hold the marker strip on the right of the sheet."
+        />
+      </BottomSheetScrollView>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ list: { flexShrink: 1 } });

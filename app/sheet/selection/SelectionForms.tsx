@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { object, string } from 'yup';
 
-import { RangePreview } from '@/app/sheet/exposures/ExposurePreview';
-import { REPEAT_OPTIONS } from '@/app/sheet/exposures/RunFields';
+import { RangePreview } from '@/app/sheet/RangePreview';
+import { REPEAT_OPTIONS } from '@/app/sheet/repeatOptions';
 import { RowCard } from '@/components/Card';
+import { castIfValid } from '@/components/forms/castIfValid';
 import { FormBottomSheet } from '@/components/forms/FormBottomSheet';
-import { castIfValid } from '@/components/forms/formValues';
 import { NumberField } from '@/components/forms/NumberField';
 import { SegmentedField } from '@/components/forms/SegmentedField';
 import { REPEAT_MODES } from '@/domain/edits/repeatPattern';

@@ -2,7 +2,8 @@ import { useValue } from '@legendapp/state/react';
 import chunk from 'lodash/chunk';
 import type { ReactElement } from 'react';
 
-import { KeyRow, PanelHeader, PanelKey } from '@/app/sheet/PanelParts';
+import { PanelHeader } from '@/app/sheet/PanelHeader';
+import { KeyRow, PanelKey } from '@/app/sheet/PanelKey';
 import { AppText } from '@/components/AppText';
 import { DockedPanel } from '@/components/DockedPanel';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
@@ -70,11 +71,7 @@ export function SelectionPanel({
   const drawings = formatCount(listSelectedExposures(sheet, selection).length, 'drawing');
   const frames = formatCount(countFrames(selection.range), 'frame');
   const formProps = { sheet, fps, selection, tool };
-  const hasNoUsableDrawings = !commands.canApplyCommand(
-    { hasEffect: commands.hasSelectedExposures },
-    sheet,
-    selection,
-  );
+  const isEditable = commands.hasEditableExposures(sheet, selection);
 
   const bindCommand = (
     command: commands.SelectionCommand,
@@ -98,7 +95,7 @@ export function SelectionPanel({
     {
       label: 'Repeat',
       icon: 'repeat',
-      isDisabled: hasNoUsableDrawings,
+      isDisabled: !isEditable,
       onPress: () => overlayStore.openOverlay(<RepeatForm {...formProps} />),
     },
     {
@@ -109,12 +106,12 @@ export function SelectionPanel({
     {
       label: 'Fit to',
       icon: 'arrows-up-to-line',
-      isDisabled: hasNoUsableDrawings,
+      isDisabled: !isEditable,
       onPress: () => overlayStore.openOverlay(<FitForm {...formProps} />),
     },
     { label: 'Earlier', icon: 'arrow-up', ...bindCommand(commands.createSlideCommand(-1)) },
     { label: 'Later', icon: 'arrow-down', ...bindCommand(commands.createSlideCommand(1)) },
-    { label: 'Copy', icon: 'copy', isDisabled: hasNoUsableDrawings, onPress: copySelection },
+    { label: 'Copy', icon: 'copy', isDisabled: !isEditable, onPress: copySelection },
     {
       label: 'Paste',
       icon: 'paste',

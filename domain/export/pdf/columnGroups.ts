@@ -15,7 +15,7 @@ const COLUMN_WIDTHS = { min: 22, preferred: 64, max: 110 };
 /** The width that is reserved for the marker column, which also takes any spare width. */
 const MARKER_WIDTHS = { unused: 44, min: 120, preferred: 176 };
 const NAME_STYLE: TextStyle = { typeface: 'sans', minFontSize: 6, maxFontSize: 8, maxLineCount: 2 };
-/** A column asks for the width at which its name and labels fit at this size. */
+/** A column's requested width is that at which its name and labels fit at this size. */
 const READABLE_FONT_SIZE = 7;
 
 /** The sum of a cell's left and right padding. */

@@ -4,8 +4,9 @@ import sortBy from 'lodash/sortBy';
 import sumBy from 'lodash/sumBy';
 
 import type { PaperSize } from '@/domain/export/exportFormats';
-import { getSceneRange, splitIntoBlocks } from '@/domain/export/frameWalk';
+import { splitIntoBlocks } from '@/domain/export/frameWalk';
 import { createProgressCounter, type ProgressCounter } from '@/domain/export/progressCounter';
+import { getSceneRange } from '@/domain/frameRange';
 import { assertWithinLimit } from '@/domain/limits';
 import type { ProgressReporter } from '@/domain/progress';
 import type { Project } from '@/domain/records';

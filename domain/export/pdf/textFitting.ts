@@ -1,4 +1,4 @@
-// Pages are laid out without access to fonts, so each width is a generous estimate for the bold
+// Pages are laid out without access to fonts, so each width is an upper estimate for the bold
 // system fonts of iOS and Android.
 import clamp from 'lodash/clamp';
 import memoize from 'lodash/memoize';

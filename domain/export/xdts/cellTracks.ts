@@ -1,14 +1,14 @@
 import sortBy from 'lodash/sortBy';
 
-import { findColumnExposures, getSceneRange } from '@/domain/export/frameWalk';
+import { findColumnExposures } from '@/domain/export/frameWalk';
 import { BatchedArray } from '@/domain/export/lazyJson';
 import { deferBatches } from '@/domain/export/lazyText';
 import type { ProgressCounter } from '@/domain/export/progressCounter';
-import { getEndFrame } from '@/domain/frameRange';
+import { getSceneRange, getEndFrame } from '@/domain/frameRange';
 import { BLANK_LABEL } from '@/domain/labels';
 import type { Column, Exposure } from '@/domain/records';
 import type { Sheet } from '@/domain/sheet';
-import { createUniqueName } from '@/domain/text';
+import { createNumberedName } from '@/domain/uniqueNames';
 
 import { assignCellValues } from './cellValues';
 import { createFrameEntry, type Track } from './track';
@@ -77,9 +77,7 @@ export async function createCellTracks(
   // Readers merge the drawings of tracks that have the same name.
   const usedNames = new Set<string>();
   for (const column of sortBy(sheet.columns, ({ type }) => type !== 'background')) {
-    const name = createUniqueName(column.name, usedNames, Infinity, (attemptNumber) =>
-      attemptNumber === 1 ? '' : ` ${attemptNumber}`,
-    );
+    const name = createNumberedName(column.name, usedNames, Infinity);
     usedNames.add(name);
     tracks.push(await createCellTrack(sheet, column, name, advanceProgress));
   }

@@ -1,5 +1,5 @@
 import { findCoverageFaultsInRange } from '@/domain/coverage';
-import { getSceneRange } from '@/domain/export/frameWalk';
+import { getSceneRange } from '@/domain/frameRange';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 import { formatFrameRange } from '@/domain/text';
 

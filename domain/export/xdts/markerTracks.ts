@@ -1,6 +1,11 @@
-import { getSceneRange, listFrames, splitIntoBlocks } from '@/domain/export/frameWalk';
+import { listFrames, splitIntoBlocks } from '@/domain/export/frameWalk';
 import { BatchedArray } from '@/domain/export/lazyJson';
-import { getMarkerEndFrame, getMarkerRange, intersectRanges } from '@/domain/frameRange';
+import {
+  getSceneRange,
+  getMarkerEndFrame,
+  getMarkerRange,
+  intersectRanges,
+} from '@/domain/frameRange';
 import type { Marker } from '@/domain/records';
 import type { Sheet } from '@/domain/sheet';
 import { findMarkersInRange } from '@/domain/sheetQueries';

@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
 import { type SharedValue, useSharedValue } from 'react-native-reanimated';
 
-import type { ReadonlySnapshot } from '@/state/snapshot';
+import type { ReadonlyObservableValue } from '@/state/observableValue';
 
 /** Mirrors `source$` in a shared value, so that it can move views without rendering. */
-export function useSharedSnapshot(source$: ReadonlySnapshot<number>): SharedValue<number> {
+export function useSharedObservable(source$: ReadonlyObservableValue<number>): SharedValue<number> {
   const sharedValue = useSharedValue(source$.peek());
   useEffect(() => source$.onChange((value) => sharedValue.set(value)), [sharedValue, source$]);
   return sharedValue;

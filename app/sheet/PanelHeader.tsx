@@ -3,11 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
-import { type ButtonVariant, getButtonColours } from '@/components/buttonColours';
-import { useScreenShape } from '@/components/hooks/useScreenShape';
-import { useTheme } from '@/components/themeContext';
-import { Touchable } from '@/components/Touchable';
-import { RADII, SIZES, SPACING } from '@/constants/tokens';
+import { SIZES, SPACING } from '@/constants/tokens';
 
 interface PanelHeaderProps extends PropsWithChildren {
   columnName: string;
@@ -61,45 +57,6 @@ export function PanelHeader({
   );
 }
 
-export function KeyRow({ children }: PropsWithChildren): ReactElement {
-  return <View style={styles.keyRow}>{children}</View>;
-}
-
-interface PanelKeyProps extends PropsWithChildren {
-  /** The accessible name. */
-  label: string;
-  hint?: string;
-  onPress: () => void;
-  variant?: ButtonVariant;
-  isTall?: boolean;
-  isDisabled?: boolean;
-}
-
-export function PanelKey({
-  label,
-  hint,
-  onPress,
-  variant = 'secondary',
-  isTall = false,
-  isDisabled,
-  children,
-}: PanelKeyProps): ReactElement {
-  const { backgroundColor } = getButtonColours(useTheme(), variant);
-  const { isShort, isLandscape } = useScreenShape();
-  const height = (isShort && !isLandscape ? 38 : 46) + (isTall ? 10 : 0);
-  return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={onPress}
-      disabled={isDisabled}
-      style={[styles.key, { height, backgroundColor }]}
-    >
-      {children}
-    </Touchable>
-  );
-}
-
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   titles: { flex: 1, paddingLeft: SPACING.xs },
@@ -107,12 +64,4 @@ const styles = StyleSheet.create({
   columnName: { flexShrink: 1 },
   position: { flexShrink: 0 },
   doneButton: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.md },
-  keyRow: { flexDirection: 'row', gap: 5 },
-  key: {
-    flex: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 3,
-    borderRadius: RADII.control,
-  },
 });

@@ -1,17 +1,11 @@
 import range from 'lodash/range';
-import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { TitledCard } from '@/components/forms/TitledCard';
-import { Notice } from '@/components/Notice';
 import { useTheme } from '@/components/themeContext';
 import { RADII, SPACING } from '@/constants/tokens';
 import { countRunExposures, getRunLabel, type RunInput } from '@/domain/edits/runs';
-import { countFrames, type FrameRange } from '@/domain/frameRange';
-import { formatCount, formatFrameRange } from '@/domain/text';
-import { formatLength } from '@/helpers/formatLength';
 
 const MAX_CHIP_COUNT = 6;
 
@@ -43,40 +37,6 @@ function listPreviewLabels(run: RunInput): string[] {
   const getLabel = (exposureIndex: number): string => getRunLabel(run, exposureIndex);
   if (exposureCount <= MAX_CHIP_COUNT) return range(exposureCount).map(getLabel);
   return [...range(MAX_CHIP_COUNT - 2).map(getLabel), '…', getLabel(exposureCount - 1)];
-}
-
-interface RangePreviewProps {
-  /** Null while the form is invalid. */
-  frameRange: FrameRange | null;
-  fps: number;
-  sceneLengthFrames: number;
-  graphic?: ReactElement;
-}
-
-/** The frames that saving a form will write. */
-export function RangePreview({
-  frameRange,
-  fps,
-  sceneLengthFrames,
-  graphic,
-}: RangePreviewProps): ReactElement {
-  if (!frameRange)
-    return <TitledCard graphic={graphic} title="No frames yet" detail="Check the values above" />;
-  const excessFrameCount = frameRange.endFrame - sceneLengthFrames;
-  return (
-    <TitledCard
-      graphic={graphic}
-      title={upperFirst(formatFrameRange(frameRange))}
-      detail={formatLength(countFrames(frameRange), fps)}
-    >
-      {excessFrameCount > 0 && (
-        <Notice
-          isWarning
-          message={`Ends ${formatCount(excessFrameCount, 'frame')} after the scene does.`}
-        />
-      )}
-    </TitledCard>
-  );
 }
 
 const styles = StyleSheet.create({

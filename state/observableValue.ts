@@ -1,14 +1,14 @@
 import { observable, ObservableHint } from '@legendapp/state';
 
 /** An observable immutable value. `get` is tracked by `useValue`; `peek` is not. */
-export interface ReadonlySnapshot<T> {
+export interface ReadonlyObservableValue<T> {
   get: () => T;
   peek: () => T;
   /** Returns the function that removes `listener`. */
   onChange: (listener: (value: T) => void) => () => void;
 }
 
-export interface Snapshot<T> extends ReadonlySnapshot<T> {
+export interface ObservableValue<T> extends ReadonlyObservableValue<T> {
   set: (value: T) => void;
 }
 
@@ -16,7 +16,7 @@ export interface Snapshot<T> extends ReadonlySnapshot<T> {
  * Holds `initialValue` inside an opaque object, so that Legend State compares it by reference. It
  * would otherwise traverse every record on each `set`, even in an opaque array.
  */
-export function createSnapshot<T>(initialValue: T): Snapshot<T> {
+export function createObservableValue<T>(initialValue: T): ObservableValue<T> {
   const holder$ = observable(ObservableHint.opaque<{ value: unknown }>({ value: initialValue }));
   return {
     get: () => holder$.get().value as T,

@@ -14,7 +14,7 @@ const MAX_VISIBLE_ROW_COUNT = 9.5;
 interface ListBottomSheetProps<Item> {
   title: string;
   items: readonly Item[];
-  describeItem: (item: Item) => Pick<ListRowProps, 'title' | 'subtitle'>;
+  describeItem: (item: Item) => Omit<ListRowProps, 'onPress'>;
   /** Makes the rows pressable. Runs as the bottom sheet closes. */
   onSelect?: (item: Item) => void;
 }
@@ -28,7 +28,8 @@ export function ListBottomSheet<Item>({
 }: ListBottomSheetProps<Item>): ReactElement {
   const { closeOverlay } = useCurrentOverlay();
   const bottomPadding = useBottomPadding();
-  const rowsHeight = Math.min(items.length, MAX_VISIBLE_ROW_COUNT) * ESTIMATED_ROW_HEIGHT;
+  // A virtualised list has no height of its own. The extra row leaves room for wrapped text.
+  const rowsHeight = Math.min(items.length + 1, MAX_VISIBLE_ROW_COUNT) * ESTIMATED_ROW_HEIGHT;
 
   function selectItem(item: Item): void {
     closeOverlay();

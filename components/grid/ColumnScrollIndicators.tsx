@@ -15,7 +15,7 @@ const MIN_THUMB_WIDTH = 16;
 const SCROLL_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Edge shadows and a scroll bar, which screen readers adjust to reach the other columns. */
-export const ColumnScrollCues = memo(function ColumnScrollCues({
+export const ColumnScrollIndicators = memo(function ColumnScrollIndicators({
   layout,
   scrollX,
 }: Pick<GridContextValue, 'layout' | 'scrollX'>): ReactElement {
@@ -46,7 +46,7 @@ export const ColumnScrollCues = memo(function ColumnScrollCues({
   }
 
   return (
-    <View style={[styles.cues, { left: rulerWidth, width }]}>
+    <View style={[styles.indicators, { left: rulerWidth, width }]}>
       <Animated.View style={[styles.shadow, styles.leftShadow, leftShadowStyle]} />
       <Animated.View style={[styles.shadow, styles.rightShadow, rightShadowStyle]} />
       <View
@@ -68,7 +68,13 @@ export const ColumnScrollCues = memo(function ColumnScrollCues({
 });
 
 const useStyles = createStylesHook(({ colours, isDark }) => ({
-  cues: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden', pointerEvents: 'box-none' },
+  indicators: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    overflow: 'hidden',
+    pointerEvents: 'box-none',
+  },
   // Each shadow is cast by a strip that lies just outside the clipped area.
   shadow: {
     position: 'absolute',

@@ -1,6 +1,4 @@
 import { useField } from 'formik';
-import attempt from 'lodash/attempt';
-import isError from 'lodash/isError';
 
 interface FormField<Value> {
   value: Value;
@@ -22,13 +20,4 @@ export function useFormField<Value = string>(name: string): FormField<Value> {
       if (value !== initialValue) void helpers.setTouched(true);
     },
   };
-}
-
-/** Returns `value` cast by the yup `schema`, or null while it is invalid. For live previews. */
-export function castIfValid<Result>(
-  schema: { validateSync: (value: unknown) => Result },
-  value: unknown,
-): Result | null {
-  const result = attempt(() => schema.validateSync(value));
-  return isError(result) ? null : result;
 }
