@@ -11,6 +11,8 @@ import { Touchable } from './Touchable';
 
 interface ButtonProps {
   label: string;
+  /** Defaults to `label`. */
+  accessibleName?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: string;
@@ -20,6 +22,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  accessibleName = label,
   onPress,
   variant = 'primary',
   icon,
@@ -29,7 +32,7 @@ export function Button({
   const { contentColour, ...fill } = getButtonColours(useTheme(), variant);
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleName}
       onPress={onPress}
       disabled={isDisabled}
       style={[styles.button, fill, style]}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useAsyncResult } from '@/components/hooks/useAsyncResult';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { ProgressBar } from '@/components/ProgressBar';
 import { ScreenFooter } from '@/components/ScreenFooter';
 import { SPACING } from '@/constants/tokens';
@@ -35,12 +36,13 @@ interface ExportButtonsProps {
 
 export function ExportButtons({ isDisabled, onPress }: ExportButtonsProps): ReactElement {
   const sharing = useAsyncResult(useServices().fileExporter.isSharingAvailable);
+  const { isNarrow } = useScreenShape();
   const canShare = sharing.status !== 'fulfilled' || sharing.value;
   return (
     <ScreenFooter>
       <Button
         label="Save to files"
-        icon="folder"
+        icon={isNarrow ? undefined : 'folder'}
         variant={canShare ? 'secondary' : 'primary'}
         isDisabled={isDisabled}
         onPress={() => onPress('save')}
@@ -49,7 +51,7 @@ export function ExportButtons({ isDisabled, onPress }: ExportButtonsProps): Reac
       {canShare && (
         <Button
           label="Share"
-          icon="arrow-up-from-bracket"
+          icon={isNarrow ? undefined : 'arrow-up-from-bracket'}
           isDisabled={isDisabled}
           onPress={() => onPress('share')}
           style={styles.button}

@@ -72,7 +72,7 @@ export function ExportNotices({ selection, plan }: ExportNoticesProps): ReactEle
         />
       )}
       {format === 'json' && (
-        <Notice message="This is a backup. Use Restore backup to bring it back, on this phone or another." />
+        <Notice message="This is a backup. Use Restore backup to bring it back, on this device or another." />
       )}
       <Notice message="Check every export in your production software before you rely on it." />
       {fileExporter.hasDirectoryPicker && (

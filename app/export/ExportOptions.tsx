@@ -49,6 +49,7 @@ export function ExportOptions({ selection, params, isDisabled }: ExportOptionsPr
         title={project.name}
         subtitle="Choose another project"
         hasChevron
+        isDisabled={isDisabled}
         onPress={selection.pickProject}
       />
     ),
@@ -59,18 +60,20 @@ export function ExportOptions({ selection, params, isDisabled }: ExportOptionsPr
         title={scene.name}
         subtitle="Choose another scene"
         hasChevron
+        isDisabled={isDisabled}
         onPress={selection.pickScene}
       />
     ),
   ].filter(Boolean);
 
   return (
-    <View aria-hidden={isDisabled} style={[styles.options, isDisabled && styles.disabled]}>
+    <View style={styles.options}>
       {params && (
         <TilePicker
           label="Format"
           options={FORMAT_OPTIONS}
           value={format}
+          isDisabled={isDisabled}
           onChange={selection.setFormat}
           tilesPerRow={FORMAT_OPTIONS.length}
         />
@@ -81,6 +84,7 @@ export function ExportOptions({ selection, params, isDisabled }: ExportOptionsPr
             label="Scope"
             options={SCOPE_OPTIONS}
             value={scene ? 'scene' : 'project'}
+            isDisabled={isDisabled}
             onChange={selection.setScope}
             style={styles.control}
           />
@@ -89,6 +93,7 @@ export function ExportOptions({ selection, params, isDisabled }: ExportOptionsPr
               label="Paper size"
               options={PAPER_OPTIONS}
               value={paperSize}
+              isDisabled={isDisabled}
               onChange={(value) => settingsStore.updateSettings({ paperSize: value })}
               style={styles.control}
             />
@@ -102,7 +107,6 @@ export function ExportOptions({ selection, params, isDisabled }: ExportOptionsPr
 
 const styles = StyleSheet.create({
   options: { gap: 10 },
-  disabled: { opacity: 0.5, pointerEvents: 'none' },
-  row: { flexDirection: 'row', gap: SPACING.sm },
-  control: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  control: { flexGrow: 1, minWidth: '48%' },
 });

@@ -6,6 +6,7 @@ import { Card } from '@/components/Card';
 import type { AsyncResult } from '@/components/hooks/useAsyncResult';
 import { createStylesHook } from '@/components/themeContext';
 import { SPACING } from '@/constants/tokens';
+import type { ExportFormat } from '@/domain/export/exportFormats';
 import type { ExportPlan } from '@/domain/export/exportPlan';
 
 import { PagePreview } from './PagePreview';
@@ -13,7 +14,7 @@ import { PlanFailure, PlanProgress } from './PlanStatus';
 import { TextPreview } from './TextPreview';
 import type { ExportSelection } from './useExportSelection';
 
-function FilePreview({ plan, isTable }: { plan: ExportPlan; isTable: boolean }): ReactElement {
+function FilePreview({ plan, format }: { plan: ExportPlan; format: ExportFormat }): ReactElement {
   const styles = useStyles();
   const [pageIndex, setPageIndex] = useState(0);
   const { file, preview, sizeCaption } = plan;
@@ -28,7 +29,7 @@ function FilePreview({ plan, isTable }: { plan: ExportPlan; isTable: boolean }):
               onChangePage={setPageIndex}
             />
           ) : (
-            <TextPreview excerpt={preview.excerpt} isTable={isTable} />
+            <TextPreview excerpt={preview.excerpt} format={format} />
           )}
         </View>
       </View>
@@ -68,7 +69,7 @@ export function PreviewCard({
         />
       )}
       {planResult.status === 'fulfilled' && (
-        <FilePreview plan={planResult.value} isTable={selection.format === 'csv'} />
+        <FilePreview plan={planResult.value} format={selection.format} />
       )}
     </Card>
   );

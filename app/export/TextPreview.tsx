@@ -4,31 +4,28 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { useTheme } from '@/components/themeContext';
 import { SPACING } from '@/constants/tokens';
+import type { ExportFormat } from '@/domain/export/exportFormats';
 import type { TextExcerpt } from '@/domain/export/lazyText';
+
+import { indentJson } from './indentJson';
 
 interface TextPreviewProps {
   excerpt: TextExcerpt;
-  /** A table's lines scroll sideways instead of wrapping. */
-  isTable: boolean;
+  format: ExportFormat;
 }
 
-export function TextPreview({ excerpt, isTable }: TextPreviewProps): ReactElement {
+/** The start of a file. Long lines scroll sideways, and JSON is indented for reading. */
+export function TextPreview({ excerpt, format }: TextPreviewProps): ReactElement {
   const { colours } = useTheme();
-  const text = (
-    <AppText variant="monoSecondary" colour={colours.strongText} style={styles.text}>
-      {excerpt.text.trim()}
-      {!excerpt.isComplete && '…'}
-    </AppText>
-  );
+  const text = format === 'json' || format === 'xdts' ? indentJson(excerpt.text) : excerpt.text;
   return (
     <ScrollView nestedScrollEnabled tabIndex={0}>
-      {isTable ? (
-        <ScrollView horizontal tabIndex={0}>
-          {text}
-        </ScrollView>
-      ) : (
-        text
-      )}
+      <ScrollView horizontal tabIndex={0}>
+        <AppText variant="monoSecondary" colour={colours.strongText} style={styles.text}>
+          {text.trim()}
+          {!excerpt.isComplete && '…'}
+        </AppText>
+      </ScrollView>
       {!excerpt.isComplete && (
         <AppText variant="secondary" isCentred style={styles.ending}>
           The preview ends here. The file continues.

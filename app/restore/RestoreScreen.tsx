@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { ScreenProps } from '@/app/navigation/routes';
 import { Button } from '@/components/Button';
 import { useExclusiveAction } from '@/components/hooks/useExclusiveAction';
+import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { ProgressBar } from '@/components/ProgressBar';
 import { Screen } from '@/components/Screen';
 import { ScreenFooter } from '@/components/ScreenFooter';
@@ -49,9 +50,12 @@ function BackupFileView({ state }: { state: BackupFileState }): ReactElement {
 
 export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElement {
   const { libraryStore, toastStore } = useStores();
+  const { isNarrow } = useScreenShape();
   const [state, chooseFile] = useBackupFile();
   const backup =
     state.status === 'validated' && state.validation.isValid ? state.validation.backup : null;
+  const restoreLabel =
+    backup?.projects.length === 1 ? 'Restore as new project' : 'Restore as new projects';
 
   const [restoreProjects, isRestoring] = useExclusiveAction(async (validBackup: Backup) => {
     // After a restore, the button can still be tapped until the next screen has covered it.
@@ -83,9 +87,8 @@ export function RestoreScreen({ navigation }: ScreenProps<'Restore'>): ReactElem
         />
         {backup ? (
           <Button
-            label={
-              backup.projects.length === 1 ? 'Restore as new project' : 'Restore as new projects'
-            }
+            label={isNarrow ? 'Restore' : restoreLabel}
+            accessibleName={restoreLabel}
             isDisabled={isRestoring}
             onPress={() => restoreProjects(backup)}
             style={styles.mainButton}

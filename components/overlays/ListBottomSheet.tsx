@@ -7,6 +7,7 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { BottomSheet } from '@/components/overlays/BottomSheet';
 import { useCurrentOverlay } from '@/components/overlays/overlayContext';
 import { ScreenList } from '@/components/ScreenList';
+import { SPACING } from '@/constants/tokens';
 
 const ESTIMATED_ROW_HEIGHT = 62;
 const MAX_VISIBLE_ROW_COUNT = 9.5;
@@ -55,4 +56,7 @@ export function ListBottomSheet<Item>({
   );
 }
 
-const styles = StyleSheet.create({ list: { flexShrink: 1 } });
+const styles = StyleSheet.create({
+  // Reduces the list's screen padding to that of a bottom sheet.
+  list: { flexShrink: 1, marginHorizontal: SPACING.lg - SPACING.screen },
+});

@@ -53,7 +53,7 @@ export function MarkerList({
         <StatusMessage
           graphic="location-dot"
           title={emptyTitle}
-          message="Tap + Marker, or press and hold the marker strip on the right of the sheet."
+          message="Tap + Marker, or long-press the marker strip on the right of the sheet."
         />
       </BottomSheetScrollView>
     </BottomSheet>
