@@ -31,6 +31,11 @@ const visitMarkerForms: Scenario = async (app, recordState) => {
   await app.grid.tapPoint(await app.grid.getGutterPoint(3));
   await recordState('marker-form');
   await closeBottomSheet(app);
+  const overflowChipX = app.page.viewportSize().width - 12;
+  await app.grid.tapPoint({ ...(await app.grid.getGutterPoint(13)), x: overflowChipX });
+  await app.getHeading('Markers on frame 13').waitFor();
+  await recordState('frame-markers');
+  await closeBottomSheet(app);
   await app.selectMenuAction('More', 'Markers');
   await recordState('markers');
   await closeBottomSheet(app);

@@ -7,7 +7,9 @@ const visitPlayhead: Scenario = async (app, recordState) => {
   await recordState('playhead');
   await app.tapButton(/^Range/);
   await recordState('play-range-form');
-  await closeBottomSheet(app);
+  // These frames lie between two beats, whose pulse would make the colours vary from run to run.
+  await app.fillFields({ 'Start frame': '26', 'End frame': '36' });
+  await app.saveForm();
   await app.toggleSwitch('Loop');
   await app.selectOption('0.5×');
   await app.tapButton('Play');
