@@ -27,6 +27,12 @@ test('tapping an out-of-range issue shows its frames and column on the Sheet', a
   await expect(app.getButton('Late column')).toBeInViewport();
 });
 
+test('tapping a gap highlights its frames', async ({ app, page }) => {
+  await app.tapButton(/^Fox · frames 5–8/);
+
+  await expect(page.getByTestId('range-highlight')).toHaveCSS('height', `${4 * 32}px`);
+});
+
 test('a lower threshold reports more long holds', async ({ app, page }) => {
   await app.fillFields({ 'Long-hold threshold': '3' });
   await page.keyboard.press('Enter');

@@ -44,15 +44,23 @@ test('tapping a chip edits its marker', async ({ app }) => {
   await expect(app.grid.getRow(5)).toHaveAccessibleName(/Action: Crouch/);
 });
 
-test('a marker behind +1 can be listed and deleted', async ({ app }) => {
+test('a marker behind +1 opens from the list of its frame', async ({ app }) => {
   await app.grid.tapPoint(await app.getText('+1').boundingBox());
   await app.tapButton(/^Thud/);
+
+  await expect(app.getField('Text')).toHaveValue('Thud');
+});
+
+test('a marker can be deleted from its form', async ({ app }) => {
+  await app.grid.tapPoint(await app.grid.getGutterPoint(3));
   await app.tapButton('Delete marker');
 
-  await expect(app.grid.getRow(3)).toHaveAccessibleName(/Action: Crouch$/);
+  await expect(app.grid.getRow(3)).toHaveAccessibleName('Frame 3, 00:00:00:02. Sound: Thud');
 });
 
 test('tapping the empty gutter widens it over the columns', async ({ app }) => {
+  await expect(app.getButton('Tail column')).toBeInViewport({ ratio: 0.5 });
+
   await app.grid.tapPoint(await app.grid.getGutterPoint(9));
 
   await expect(app.getButton('Tail column')).not.toBeInViewport({ ratio: 0.5 });

@@ -24,8 +24,9 @@ test('playback stops at the end of the play range', async ({ app, page }) => {
 
   await app.tapButton('Play');
 
-  await expect(getFrameReadout(page)).toHaveText('6');
+  await expect(getFrameReadout(page)).not.toHaveText('1');
   await expect(app.getButton('Play')).toBeVisible();
+  await expect(getFrameReadout(page)).toHaveText('6');
 });
 
 test('Next change steps to the next drawing', async ({ app, page }) => {

@@ -87,3 +87,16 @@ test('a tap opens the exposure form again after Done', async ({ app }) => {
 
   await expect(app.getField('Drawing label')).toHaveValue('2');
 });
+
+test('a drag from where the panel will dock selects only the rows that it crosses', async ({
+  app,
+}) => {
+  await app.tapButton('Got it');
+
+  await app.touch.longPressAndDrag(
+    await app.grid.getCellPoint('Fox', 14),
+    await app.grid.getCellPoint('Fox', 16),
+  );
+
+  await expect(app.getHeading('Fox · frames 14–16')).toBeVisible();
+});

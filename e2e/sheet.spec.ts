@@ -32,14 +32,40 @@ test.describe('with a run on 2s', () => {
     await app.grid.expectTiming('Fox', RUN_ON_TWOS);
   });
 
-  test('Replace overwrites only the new frames, as one undo step', async ({ app }) => {
+  test('Replace overwrites only the new frames', async ({ app }) => {
     await submitCollidingHold(app);
 
     await app.tapButton('Replace');
     await app.grid.expectTiming('Fox', '1 1 X X X 3 4 4');
+  });
+
+  test('one Undo reverses a replacement', async ({ app }) => {
+    await submitCollidingHold(app);
+    await app.tapButton('Replace');
 
     await app.tapButton('Undo');
+
     await app.grid.expectTiming('Fox', RUN_ON_TWOS);
+  });
+
+  test('Run remembers its step', async ({ app, page }) => {
+    await app.grid.tapCell('Fox', 11);
+    await app.selectOption('Run');
+    await app.selectOption('3s');
+    await app.saveForm();
+
+    await app.grid.tapCell('Fox', 9);
+    await app.selectOption('Run');
+
+    await expect(page.getByRole('radio', { name: '3s' })).toBeChecked();
+  });
+
+  test('a renamed column keeps its drawings', async ({ app }) => {
+    await app.selectMenuAction('Fox column', 'Edit column');
+    await app.fillFields({ Name: 'Vixen' });
+    await app.saveForm();
+
+    await app.grid.expectTiming('Vixen', RUN_ON_TWOS);
   });
 
   test('an exposure can be deleted from its form', async ({ app }) => {
@@ -137,4 +163,15 @@ test.describe('in a scene of 86,400 frames', () => {
 
     await expect(app.grid.getRow(86_400)).toBeInViewport();
   });
+});
+
+test('Move left swaps a column with its neighbour', async ({ app, page }) => {
+  await app.openScene({ columns: [{ name: 'Fox' }, { name: 'Tail' }] });
+
+  await app.selectMenuAction('Tail column', 'Move left');
+
+  await expect(page.getByRole('button', { name: /^(Fox|Tail) column/ })).toContainText([
+    'Tail',
+    'Fox',
+  ]);
 });

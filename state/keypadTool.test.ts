@@ -1,4 +1,5 @@
 import { deleteColumn } from '@/domain/edits/columns';
+import { insertFrames } from '@/domain/edits/sceneFrames';
 import {
   cycleCountStep,
   deleteLastCharacter,
@@ -119,4 +120,22 @@ it('closes when its column is deleted', async () => {
   await sheetStore.editSheet((sheet) => deleteColumn(sheet, columnIds[0]));
 
   expect(tool.keypad$.peek()).toBeNull();
+});
+
+it('asks again after an edit that the keypad did not make', async () => {
+  const { sheetStore, confirmOverwrite, pressKeys } = await openKeypad('A A A A');
+  await pressKeys('@1 1f');
+  await sheetStore.editSheet((sheet) => insertFrames(sheet, 1, 2));
+
+  await pressKeys('1f');
+
+  expect(confirmOverwrite).toHaveBeenCalledTimes(2);
+});
+
+it('asks again after undo has moved the cursor to other frames', async () => {
+  const { confirmOverwrite, pressKeys } = await openKeypad('. A A A');
+
+  await pressKeys('@1 1f @4 1f Undo Undo 3f');
+
+  expect(confirmOverwrite).toHaveBeenCalledTimes(2);
 });

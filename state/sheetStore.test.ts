@@ -86,3 +86,21 @@ it('drops the history when another scene opens', async () => {
 
   expect(countUndoSteps()).toBe(0);
 });
+
+it('drops the history when the frame rate changes', async () => {
+  const { libraryStore, scene, countUndoSteps } = await openEditedSheet();
+
+  await libraryStore.editLibrary((library) => updateProject(library, scene.projectId, { fps: 12 }));
+
+  expect(countUndoSteps()).toBe(0);
+});
+
+it("does not let a toast's Undo reverse a later edit that was still pending", async () => {
+  const { sheetStore, toastStore, countUndoSteps } = await openEditedSheet();
+
+  sheetStore.editSheet(addMark);
+  toastStore.toast$.peek().onUndo();
+  await sheetStore.waitForPendingEdits();
+
+  expect(countUndoSteps()).toBe(2);
+});

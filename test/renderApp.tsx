@@ -52,9 +52,14 @@ export async function fillField(name: string, text: string) {
 }
 
 /** Renders the app on fake services with one scene, and opens that scene's Sheet. */
-export async function renderSheet(scene: SheetOptions, projectFields: Partial<Project> = {}) {
+export async function renderSheet(
+  scene: SheetOptions,
+  projectFields: Partial<Project> = {},
+  settings = {},
+) {
   const contents = createProjectContents([scene], projectFields);
   const services = await createFakeServices([contents]);
+  await services.settingsStorage.setItem('settings', JSON.stringify(settings));
   await renderApp(services);
   await pressControl(new RegExp(`^${contents.project.name},`));
   await pressControl(new RegExp(`^${contents.sheets[0].scene.name},`));

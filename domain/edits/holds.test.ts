@@ -77,3 +77,12 @@ it('leaves a gap where an exposure is deleted', () => {
     '1 . 3',
   );
 });
+
+it('keeps a nested exposure when the one around it grows', () => {
+  const sheet = createSheet({
+    columns: [{ timing: 'A A A', exposures: [{ label: 'B', startFrame: 2 }] }],
+  });
+  const hold = { exposureId: listExposures(sheet)[0].id, label: 'A', startFrame: 1, length: 4 };
+
+  expect(formatTiming(applyHold(sheet, hold))).toBe('A A/B A A');
+});

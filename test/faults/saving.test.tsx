@@ -68,6 +68,14 @@ describe('a form', () => {
     expect(await readStoredTiming(services)).toBe('A7 A7');
   });
 
+  it('withdraws the error once a later attempt succeeds', async () => {
+    await failToSaveHold();
+
+    await pressControl('Save');
+
+    expect(screen.queryByText(STORAGE_FULL_MESSAGE)).toBeNull();
+  });
+
   it.each(TAP_INTERVALS_MS)('saves once for two taps %i ms apart', async (intervalMs) => {
     const services = await createFakeServices();
     await renderApp(services);

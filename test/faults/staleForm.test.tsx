@@ -14,6 +14,7 @@ it('can close an exposure form after saving a drawing that an undo has removed',
   await finishTransitions();
 
   await pressControl('Save');
+  expect(screen.getByText(/couldn’t be saved/)).toBeOnTheScreen();
   await pressControl('Close');
 
   expect(screen.queryByLabelText('Drawing label')).not.toBeOnTheScreen();

@@ -130,14 +130,7 @@ const SELECTION_COMMANDS = {
     selectionTool.extendSelection(column.id, frame),
   copySelection({ selectionTool, clipboard$ }, { sheet }) {
     const selection = selectionTool.selection$.peek();
-    if (
-      selection &&
-      selectionCommands.canApplyCommand(
-        { hasEffect: selectionCommands.hasSelectedExposures },
-        sheet,
-        selection,
-      )
-    )
+    if (selection && selectionCommands.hasEditableExposures(sheet, selection))
       clipboard$.set(listSegments(sheet, selection));
   },
   reframeSelection: createSelectionCommand(({ step }) =>

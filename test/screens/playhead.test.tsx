@@ -4,14 +4,15 @@ import { AppState } from 'react-native';
 import { GridBlock } from '@/components/grid/GridBlock';
 import { finishTransitions, pressControl, renderSheet } from '@/test/renderApp';
 
-async function startPlayback() {
-  const services = await renderSheet({
+async function startPlayback(settings = {}) {
+  const scene = {
     columns: [{ name: 'Fox', timing: '1 2 3 . 5' }],
     markers: [
       { kind: 'dialogue', frame: 10, length: 5, text: 'Ready?' },
       { kind: 'beat', frame: 20, text: 'Beat 1' },
     ],
-  });
+  };
+  const services = await renderSheet(scene, {}, settings);
   await pressControl('Playhead');
   await pressControl('Play');
   return {
@@ -118,4 +119,30 @@ it('holds a wake lock until the screen closes', async () => {
   await pressControl('Back');
 
   expect(releaseWakeLock).toHaveBeenCalled();
+});
+
+it('returns to the first frame with Loop on', async () => {
+  const { advanceTime } = await startPlayback();
+  await pressControl('Loop', 'switch');
+
+  advanceTime(4000);
+
+  expect(screen.getByTestId('playhead-frame')).toHaveTextContent('1');
+});
+
+it('steps back one frame', async () => {
+  const { advanceTime } = await startPlayback();
+  advanceTime(500);
+
+  await pressControl('Previous frame');
+
+  expect(screen.getByTestId('playhead-frame')).toHaveTextContent('12');
+});
+
+it('gives no haptic tick when that setting is off', async () => {
+  const { advanceTime, haptics } = await startPlayback({ isBeatHapticsEnabled: false });
+
+  advanceTime(1000);
+
+  expect(haptics.playTick).not.toHaveBeenCalled();
 });
