@@ -1,7 +1,7 @@
 import isEmpty from 'lodash/isEmpty';
-import mapValues from 'lodash/mapValues';
+import memoize from 'lodash/memoize';
 import uniq from 'lodash/uniq';
-import { type AnyObject, type ObjectSchema, ValidationError } from 'yup';
+import type { AnyObject, ObjectSchema } from 'yup';
 
 import type { ProgressReporter } from '@/domain/progress';
 import { PARENT_ID_FIELDS } from '@/domain/records';
@@ -14,6 +14,7 @@ import {
   readId,
   RECORD_NOUNS,
 } from './backupNodes';
+import { createFieldsValidator } from './fieldsValidator';
 
 const RECORDS_PER_CHUNK = 100;
 
@@ -34,6 +35,7 @@ export function createRecordValidator(
 ): RecordValidator {
   const problems: BackupProblem[] = [];
   const usedIds = new Set<string>();
+  const getFieldsValidator = memoize(createFieldsValidator);
   let completedCount = 0;
 
   function addProblem(node: BackupNode, message: string): void {
@@ -83,17 +85,14 @@ export function createRecordValidator(
     checkParentId(node);
     checkChildLists(node);
     try {
-      // yup's own stripUnknown option throws on a key such as `constructor`.
-      const knownFields = mapValues(schema.fields, (_field, fieldName) => node.fields[fieldName]);
-      return schema.validateSync(knownFields, { abortEarly: false, disableStackTrace: true }) as T;
-    } catch (error) {
-      // Casting throws other errors for values that cannot be converted, such as deep arrays.
-      const messages = ValidationError.isError(error)
-        ? uniq(error.errors)
-        : [`A ${RECORD_NOUNS[node.table]} holds a value that can’t be read.`];
-      for (const message of messages) addProblem(node, message);
-      return undefined;
+      const { value, errors } = getFieldsValidator(schema)(node.fields);
+      if (errors.length === 0) return value as T;
+      for (const message of uniq(errors)) addProblem(node, message);
+    } catch {
+      // Casting throws for a value that cannot be converted, such as a deeply nested array.
+      addProblem(node, `A ${RECORD_NOUNS[node.table]} holds a value that can’t be read.`);
     }
+    return undefined;
   }
 
   async function validateRecords<T extends AnyObject>(

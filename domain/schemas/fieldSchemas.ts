@@ -75,16 +75,14 @@ function createEntryLengthSchema(
   startFieldName: string,
   fps?: number,
 ): NumberSchema<number> {
-  return createFrameCountSchema(subject, fps).test(
-    'end-frame',
-    LIMIT_MESSAGES.endFrame,
-    (length, context) => {
+  return createFrameCountSchema(subject, fps)
+    .meta({ readsSibling: true })
+    .test('end-frame', LIMIT_MESSAGES.endFrame, (length, context) => {
       const startFrame = (context.parent as Record<string, unknown> | undefined)?.[startFieldName];
       const isPastLimit =
         typeof startFrame === 'number' && startFrame + length - 1 > LIMITS.endFrame;
       return !isPastLimit;
-    },
-  );
+    });
 }
 
 export function createExposureLengthSchema(fps?: number): NumberSchema<number> {
@@ -145,15 +143,17 @@ export const frameSchema = createIntegerSchema('The frame', FRAME_BOUNDS);
 export const startFrameSchema = createIntegerSchema('The start frame', FRAME_BOUNDS);
 
 /** An end frame that is not before the sibling field `startFrame`. */
-export const endFrameSchema = createIntegerSchema('The end frame', FRAME_BOUNDS).test(
-  'not-before-start',
-  'The end frame can’t be before the start frame.',
-  (endFrame, context) => {
-    const { startFrame } = context.parent as { startFrame?: unknown };
-    const isBeforeStart = typeof startFrame === 'number' && endFrame < startFrame;
-    return !isBeforeStart;
-  },
-);
+export const endFrameSchema = createIntegerSchema('The end frame', FRAME_BOUNDS)
+  .meta({ readsSibling: true })
+  .test(
+    'not-before-start',
+    'The end frame can’t be before the start frame.',
+    (endFrame, context) => {
+      const { startFrame } = context.parent as { startFrame?: unknown };
+      const isBeforeStart = typeof startFrame === 'number' && endFrame < startFrame;
+      return !isBeforeStart;
+    },
+  );
 
 export const markerKindSchema = createEnumSchema('Marker kind', MARKER_KINDS);
 
