@@ -42,8 +42,7 @@ export interface SheetStore {
     command: (sheet: Sheet, applyEdit: EditApplier) => Result | Promise<Result>,
   ) => Promise<Result | null>;
   waitForPendingEdits: () => Promise<void>;
-  /** With `expectedStep`, does nothing unless that is still the latest step. */
-  undoEdit: (expectedStep?: ChangeSet) => Promise<void>;
+  undoEdit: () => Promise<void>;
   redoEdit: () => Promise<void>;
 }
 
@@ -109,11 +108,12 @@ export function createSheetStore(
       assertSheetLimits(sheet, step);
       await commitStep(step, recordStep(history$.peek(), step));
       if (undoMessage)
-        toastStore.showToast({ message: undoMessage, onUndo: () => void undoEdit(step) });
+        toastStore.showToast({ message: undoMessage, onUndo: () => void undoLatestStep(step) });
       return step;
     });
 
-  function undoEdit(expectedStep?: ChangeSet): Promise<void> {
+  /** With `expectedStep`, does nothing unless that is still the latest step. */
+  function undoLatestStep(expectedStep?: ChangeSet): Promise<void> {
     return pipeline.enqueueTask(async () => {
       const step = history$.peek().undoStack.at(-1);
       if (!step || (expectedStep && step !== expectedStep)) return;
@@ -147,7 +147,7 @@ export function createSheetStore(
         }
       }),
     waitForPendingEdits: () => pipeline.enqueueTask(() => Promise.resolve()),
-    undoEdit,
+    undoEdit: () => undoLatestStep(),
     redoEdit,
   };
 }

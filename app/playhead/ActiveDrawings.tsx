@@ -42,12 +42,16 @@ const DrawingTile = memo(function DrawingTile({
       .join(' / '),
   );
   const fontSize = fitFontSize(labels, width - 2 * TILE_PADDING, { ...LABEL_METRICS, maxFontSize });
+  const lineHeight = Math.round(maxFontSize * 1.5);
+  const margin = (height - TYPOGRAPHY.caption.lineHeight - lineHeight) / 2;
+  // A box of fixed size, so that a new label lays out nothing else.
+  const labelBox = { bottom: margin, width, height: lineHeight, lineHeight };
   return (
     <View
       accessible
       role="group"
       aria-label={`${column.name} shows ${labels || 'nothing'}`}
-      style={[styles.tile, { width, height, backgroundColor: tint }]}
+      style={[styles.tile, { width, height, paddingTop: margin + 1, backgroundColor: tint }]}
     >
       <Text allowFontScaling={false} numberOfLines={1} style={[styles.name, { color }]}>
         {column.name}
@@ -55,7 +59,7 @@ const DrawingTile = memo(function DrawingTile({
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.labels, { color, fontSize, lineHeight: maxFontSize + 4 }]}
+        style={[styles.labels, { color, fontSize }, labelBox]}
       >
         {labels || '–'}
       </Text>
@@ -106,11 +110,15 @@ export function ActiveDrawings({
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: TILE_GAP },
   tile: {
-    justifyContent: 'center',
-    overflow: 'hidden',
     paddingHorizontal: TILE_PADDING,
     borderRadius: RADII.control,
   },
   name: { ...TYPOGRAPHY.caption, textAlign: 'center' },
-  labels: { fontFamily: FONT_FAMILIES.monoBold, textAlign: 'center' },
+  labels: {
+    position: 'absolute',
+    left: 0,
+    paddingHorizontal: TILE_PADDING,
+    fontFamily: FONT_FAMILIES.monoBold,
+    textAlign: 'center',
+  },
 });

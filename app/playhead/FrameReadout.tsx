@@ -1,18 +1,25 @@
 import { useValue } from '@legendapp/state/react';
 import type { ReactElement } from 'react';
-import { Text, View } from 'react-native';
+import { Text, type TextStyle, View } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 
+import { fitFontSize, LABEL_METRICS } from '@/components/grid/fitFontSize';
+import { useMeasuredSize } from '@/components/hooks/useMeasuredSize';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { createStylesHook } from '@/components/themeContext';
 import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
 import { MARKER_APPEARANCES } from '@/constants/appearances';
-import { RADII, SPACING, TYPOGRAPHY } from '@/constants/tokens';
+import { FONT_FAMILIES, RADII, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 import { formatTimecode } from '@/domain/timecode';
 import type { ReadonlyObservableValue } from '@/state/observableValue';
 
-/** From this length, the frame number and the scene's length need a smaller size to share a line. */
-const MIN_LONG_SCENE_FRAMES = 10_000;
+const TIMECODE_WIDTH = 138;
+const LENGTH_FONT_SIZE = 13;
+const COMPACT_FONT_SIZE = 28;
+/** Space Mono's line height, and the part of it below the baseline, in em. */
+const LINE_HEIGHT_RATIO = 1.5;
+const DESCENT_RATIO = 0.37;
+const BASELINE_OFFSET = 8;
 
 interface FrameReadoutProps {
   frame$: ReadonlyObservableValue<number>;
@@ -32,6 +39,18 @@ function FrameText({
   return formatFrame(useValue(frame$.get));
 }
 
+/** A box of fixed size on the readout's baseline, so that new text lays out nothing else. */
+function getTextBox(fontSize: number, width: number): TextStyle {
+  const height = fontSize * LINE_HEIGHT_RATIO;
+  return {
+    fontSize,
+    width,
+    height,
+    lineHeight: height,
+    bottom: BASELINE_OFFSET - fontSize * DESCENT_RATIO,
+  };
+}
+
 export function FrameReadout({
   frame$,
   lengthFrames,
@@ -40,31 +59,40 @@ export function FrameReadout({
 }: FrameReadoutProps): ReactElement {
   const styles = useStyles();
   const { isShort, isLandscape } = useScreenShape();
+  const [{ width }, handleLayout] = useMeasuredSize();
   const pulseStyle = useInterpolatedStyle(beatPulse, 'opacity', [0, 1], [0, 0.4]);
-  const isLongScene = lengthFrames >= MIN_LONG_SCENE_FRAMES;
+
+  const lengthText = ` / ${lengthFrames}`;
+  const frameWidth = Math.max(width - TIMECODE_WIDTH, 0);
+  const digitsWidth =
+    frameWidth - SPACING.sm - lengthText.length * LENGTH_FONT_SIZE * LABEL_METRICS.characterWidth;
+  const maxFontSize = isShort || isLandscape ? COMPACT_FONT_SIZE : TYPOGRAPHY.monoDisplay.fontSize;
+  const fontSize = fitFontSize(String(lengthFrames), digitsWidth, {
+    ...LABEL_METRICS,
+    maxFontSize,
+  });
   return (
-    <View accessible style={styles.readout}>
+    <View accessible onLayout={handleLayout} style={{ height: maxFontSize + BASELINE_OFFSET }}>
       <Animated.View style={[styles.pulse, pulseStyle]} />
-      <Text
-        testID="playhead-frame"
-        allowFontScaling={false}
-        style={[
-          styles.frame,
-          isLongScene && styles.longFrame,
-          (isShort || isLandscape) && styles.compactFrame,
-        ]}
-      >
-        <FrameText frame$={frame$} formatFrame={String} />
-      </Text>
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={styles.length}
-      >{`/ ${lengthFrames}`}</Text>
+        style={[styles.text, getTextBox(fontSize, frameWidth)]}
+      >
+        <Text testID="playhead-frame">
+          <FrameText frame$={frame$} formatFrame={String} />
+        </Text>
+        <Text style={styles.length}>{lengthText}</Text>
+      </Text>
       <Text
         testID="playhead-timecode"
         allowFontScaling={false}
-        style={[styles.timecode, isLongScene && styles.smallTimecode]}
+        numberOfLines={1}
+        style={[
+          styles.text,
+          styles.timecode,
+          getTextBox(TYPOGRAPHY.monoTitle.fontSize, TIMECODE_WIDTH),
+        ]}
       >
         <FrameText frame$={frame$} formatFrame={(frame) => formatTimecode(frame, fps)} />
       </Text>
@@ -73,7 +101,6 @@ export function FrameReadout({
 }
 
 const useStyles = createStylesHook(({ colours, getPaletteTone }) => ({
-  readout: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
   pulse: {
     position: 'absolute',
     top: 0,
@@ -83,10 +110,16 @@ const useStyles = createStylesHook(({ colours, getPaletteTone }) => ({
     borderRadius: RADII.button,
     backgroundColor: getPaletteTone(MARKER_APPEARANCES.beat.colourName).solid,
   },
-  frame: { ...TYPOGRAPHY.monoDisplay, color: colours.strongText },
-  longFrame: { fontSize: 40 },
-  compactFrame: { fontSize: 28, lineHeight: 34 },
-  length: { ...TYPOGRAPHY.monoSecondary, flex: 1, color: colours.secondaryText },
-  timecode: { ...TYPOGRAPHY.monoTitle, color: colours.strongText },
-  smallTimecode: { fontSize: 17 },
+  text: {
+    position: 'absolute',
+    fontFamily: FONT_FAMILIES.monoBold,
+    color: colours.strongText,
+    pointerEvents: 'none',
+  },
+  length: {
+    fontFamily: FONT_FAMILIES.mono,
+    fontSize: LENGTH_FONT_SIZE,
+    color: colours.secondaryText,
+  },
+  timecode: { right: 0, textAlign: 'right' },
 }));

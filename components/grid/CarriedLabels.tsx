@@ -39,7 +39,7 @@ const CarriedLabel = memo(function CarriedLabel({
   const text = label === null ? '' : `(${label})`;
   const fontSize = fitFontSize(text, width, CARRIED_LABEL_METRICS);
   return (
-    <View style={[styles.background, { left, width }, label === null && styles.hidden]}>
+    <View style={[styles.background, { left, width, height }, label === null && styles.hidden]}>
       <Text
         allowFontScaling={false}
         numberOfLines={1}
@@ -96,7 +96,12 @@ export function CarriedLabels({ scrollY$ }: CarriedLabelsProps): ReactElement {
 
 const useStyles = createStylesHook(({ colours }) => ({
   row: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
-  background: { position: 'absolute', backgroundColor: colours.grid, pointerEvents: 'none' },
+  background: {
+    position: 'absolute',
+    overflow: 'hidden',
+    backgroundColor: colours.grid,
+    pointerEvents: 'none',
+  },
   hidden: { opacity: 0 },
   text: { fontFamily: FONT_FAMILIES.mono, textAlign: 'center' },
 }));
