@@ -32,7 +32,7 @@ test('playback stops at the end of the play range', async ({ app, page }) => {
 test('Next change steps to the next drawing', async ({ app, page }) => {
   await app.tapButton('Next change');
 
-  await expect(page.getByRole('group', { name: 'Fox shows 2' })).toBeVisible();
+  await expect(page.getByTestId('active-labels')).toHaveText('2');
 });
 
 test('scrubbing puts the highlight on the row under the finger', async ({ app, page }) => {

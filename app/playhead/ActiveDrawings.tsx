@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { fitFontSize, LABEL_METRICS } from '@/components/grid/fitFontSize';
@@ -15,8 +15,8 @@ import type { ReadonlyObservableValue } from '@/state/observableValue';
 const MIN_TILE_WIDTH = 60;
 const TILE_GAP = 6;
 const TILE_PADDING = 4;
-const LARGE_TILE = { height: 56, maxFontSize: 20 };
-const SMALL_TILE = { height: 38, maxFontSize: 15 };
+const LARGE_TILE = { height: 56, maxFontSize: 20, lineHeight: 30 };
+const SMALL_TILE = { height: 38, maxFontSize: 14, lineHeight: 21 };
 /** More rows scroll; the half row shows that they are there. */
 const MAX_VISIBLE_ROW_COUNTS = { tallScreen: 4.5, shortScreen: 1.5 };
 
@@ -28,44 +28,49 @@ interface DrawingTileProps {
   size: typeof LARGE_TILE;
 }
 
-const DrawingTile = memo(function DrawingTile({
-  column,
-  exposures,
-  frame$,
-  width,
-  size: { height, maxFontSize },
-}: DrawingTileProps): ReactElement {
-  const { tint, text: color } = useTheme().getColumnTone(column.colour);
+function getVerticalMargin({ height, lineHeight }: DrawingTileProps['size']): number {
+  return (height - TYPOGRAPHY.caption.lineHeight - lineHeight) / 2;
+}
+
+/** A box of fixed size, so that a new label renders and lays out nothing else. */
+function ActiveLabels({ column, exposures, frame$, width, size }: DrawingTileProps): ReactElement {
+  const { lineHeight, maxFontSize } = size;
+  const color = useTheme().getColumnTone(column.colour).text;
   const labels = useValue(() =>
     findExposuresAtFrame(exposures, frame$.get())
       .map(({ label }) => label)
       .join(' / '),
   );
   const fontSize = fitFontSize(labels, width - 2 * TILE_PADDING, { ...LABEL_METRICS, maxFontSize });
-  const lineHeight = Math.round(maxFontSize * 1.5);
-  const margin = (height - TYPOGRAPHY.caption.lineHeight - lineHeight) / 2;
-  // A box of fixed size, so that a new label lays out nothing else.
-  const labelBox = { bottom: margin, width, height: lineHeight, lineHeight };
+  const bottom = getVerticalMargin(size);
+  return (
+    <Text
+      testID="active-labels"
+      allowFontScaling={false}
+      numberOfLines={1}
+      style={[styles.labels, { color, fontSize, lineHeight, bottom, width, height: lineHeight }]}
+    >
+      {labels || '–'}
+    </Text>
+  );
+}
+
+function DrawingTile(props: DrawingTileProps): ReactElement {
+  const { column, width, size } = props;
+  const { tint: backgroundColor, text: color } = useTheme().getColumnTone(column.colour);
+  const paddingTop = getVerticalMargin(size) + 1;
   return (
     <View
       accessible
-      role="group"
-      aria-label={`${column.name} shows ${labels || 'nothing'}`}
-      style={[styles.tile, { width, height, paddingTop: margin + 1, backgroundColor: tint }]}
+      style={[styles.tile, { width, height: size.height, paddingTop, backgroundColor }]}
     >
       <Text allowFontScaling={false} numberOfLines={1} style={[styles.name, { color }]}>
         {column.name}
       </Text>
-      <Text
-        allowFontScaling={false}
-        numberOfLines={1}
-        style={[styles.labels, { color, fontSize }, labelBox]}
-      >
-        {labels || '–'}
-      </Text>
+      <ActiveLabels {...props} />
     </View>
   );
-});
+}
 
 /** One tile per column. Sizes depend only on the column count, so nothing moves during playback. */
 export function ActiveDrawings({

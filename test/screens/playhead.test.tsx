@@ -36,10 +36,10 @@ it('updates the active label on each frame', async () => {
 
   const shownLabels = [42, 42, 42, 42].map((durationMs) => {
     advanceTime(durationMs);
-    return screen.getByLabelText(/^Fox shows/).props['aria-label'];
+    return screen.getByTestId('active-labels').props.children;
   });
 
-  expect(shownLabels).toEqual(['Fox shows 2', 'Fox shows 3', 'Fox shows nothing', 'Fox shows 5']);
+  expect(shownLabels).toEqual(['2', '3', '–', '5']);
 });
 
 it('shows a marker that covers the current frame', async () => {
