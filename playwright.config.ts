@@ -13,6 +13,8 @@ export default defineConfig({
   use: {
     launchOptions,
     ...phoneContextOptions,
+    // Controls are then at rest as soon as they appear, so a tap cannot miss one that is sliding in.
+    contextOptions: { reducedMotion: 'reduce' },
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
   },

@@ -99,6 +99,7 @@ test('a group can be deleted as a whole', async ({ app }) => {
   await generateBeats(app);
 
   await app.selectMenuAction('Beats', 'Delete the 120 BPM beats');
+  await app.getText('Deleted the 120 BPM beats').waitFor();
   await app.tapButton('Close');
 
   expect(await readBeatFrames(app)).toEqual([]);

@@ -34,7 +34,9 @@ test('a drag that rests at the bottom edge scrolls the grid', async ({ app }) =>
   const start = await app.grid.getCellPoint('Fox', 1);
 
   await app.touch.startLongPress(start);
-  await app.touch.moveTouch(start, { ...start, y: 700 });
+  await app.touch.moveTouch(start, { ...start, y: 835 });
+  await expect(app.grid.getRow(96)).toBeInViewport({ ratio: 1 });
+  await app.touch.endTouch();
 
   await expect(app.getHeading('Fox · frames 1–96')).toBeVisible();
 });

@@ -56,49 +56,44 @@ export function useSheetOverlays(
     navigation.setParams({ highlight: { ...range, columnId: null } });
   }
 
-  function selectWholeColumn({ id }: Column): void {
+  // A pending edit can commit while a menu is open, so its actions read the sheet when they run.
+  const selectWholeColumn = useStableCallback(({ id }: Column) => {
     const exposures = getColumnExposures(sheet, id);
-    tools.startSelection(id, exposures[0]?.startFrame ?? 1, getLastExposedFrame(exposures));
-  }
+    tools.startSelection(id, exposures[0]?.startFrame ?? 1, getLastExposedFrame(exposures) || 1);
+  });
+  const openSceneForm = useStableCallback(() =>
+    openOverlay(
+      <SceneForm
+        scene={sheet.scene}
+        fps={fps}
+        onSubmit={(input) => sheetStore.editSheet(({ scene }) => updateScene(scene, input))}
+      />,
+    ),
+  );
+  const openGoToFrameForm = useStableCallback(() =>
+    openOverlay(
+      <GoToFrameForm
+        currentFrame={grid.getTopFrame()}
+        lastFrame={grid.layout.rowCount}
+        onSelect={(frame) => highlightRange({ startFrame: frame, endFrame: frame })}
+      />,
+    ),
+  );
+  const openMarkerList = useStableCallback(() =>
+    openOverlay(
+      <MarkerList
+        title="Markers"
+        emptyTitle="No markers yet"
+        markers={sheet.markers}
+        onSelect={(marker) => highlightRange(getMarkerRange(marker))}
+      />,
+    ),
+  );
 
   const menuActions: MenuAction[] = [
-    {
-      label: 'Edit scene',
-      icon: 'pen',
-      onSelect: () =>
-        openOverlay(
-          <SceneForm
-            scene={sheet.scene}
-            fps={fps}
-            onSubmit={(input) => sheetStore.editSheet(({ scene }) => updateScene(scene, input))}
-          />,
-        ),
-    },
-    {
-      label: 'Go to frame',
-      icon: 'location-arrow',
-      onSelect: () =>
-        openOverlay(
-          <GoToFrameForm
-            currentFrame={grid.getTopFrame()}
-            lastFrame={grid.layout.rowCount}
-            onSelect={(frame) => highlightRange({ startFrame: frame, endFrame: frame })}
-          />,
-        ),
-    },
-    {
-      label: 'Markers',
-      icon: 'location-dot',
-      onSelect: () =>
-        openOverlay(
-          <MarkerList
-            title="Markers"
-            emptyTitle="No markers yet"
-            markers={sheet.markers}
-            onSelect={(marker) => highlightRange(getMarkerRange(marker))}
-          />,
-        ),
-    },
+    { label: 'Edit scene', icon: 'pen', onSelect: openSceneForm },
+    { label: 'Go to frame', icon: 'location-arrow', onSelect: openGoToFrameForm },
+    { label: 'Markers', icon: 'location-dot', onSelect: openMarkerList },
     {
       label: 'How to use the sheet',
       icon: 'book-open',
