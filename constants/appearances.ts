@@ -27,7 +27,7 @@ export const MARKER_APPEARANCES: Record<MarkerKind, Appearance> = {
 };
 
 export const DIAGNOSTIC_APPEARANCES: Record<DiagnosticType, Appearance> = {
-  gap: { label: 'Gaps', icon: 'border-none', colourName: 'yellow' },
+  gap: { label: 'Gaps', icon: 'expand', colourName: 'yellow' },
   overlap: { label: 'Overlaps', icon: 'clone', colourName: 'red' },
   outOfRange: { label: 'Out of range', icon: 'arrows-down-to-line', colourName: 'red' },
   longHold: { label: 'Long holds', icon: 'hourglass-half', colourName: 'blue' },
