@@ -74,7 +74,7 @@ function describeOutOfRange(
 }
 
 function describeLongHold(exposure: Exposure): Diagnostic {
-  const message = `${exposure.label} is held for ${formatCount(exposure.length, 'frame')}`;
+  const message = `Drawing ${exposure.label} is held for ${formatCount(exposure.length, 'frame')}`;
   return { type: 'longHold', ...getFrameRange(exposure), columnId: exposure.columnId, message };
 }
 

@@ -1,4 +1,4 @@
-import { incrementLabel } from './labels';
+import { compareLabels, incrementLabel } from './labels';
 
 it.each([
   ['9', 1, '10'],
@@ -13,4 +13,8 @@ it.each([
   ['9'.repeat(20), 1, '9'.repeat(20)],
 ])('counts %s by %i to %s', (label, step, expectedLabel) => {
   expect(incrementLabel(label, step)).toBe(expectedLabel);
+});
+
+it('sorts labels by prefix, then by number', () => {
+  expect(['D10', 'M', 'D2', '3'].sort(compareLabels)).toEqual(['3', 'D2', 'D10', 'M']);
 });

@@ -1,5 +1,6 @@
 import { MAX_TEXT_LENGTHS } from './limits';
 import type { Column } from './records';
+import { compareText } from './text';
 
 /** The label of a deliberately empty exposure (U+00D7, not the letter X). */
 export const BLANK_LABEL = '×';
@@ -32,4 +33,13 @@ export function incrementLabel(label: string, step: number): string {
   const paddedLength = digits.startsWith('0') ? digits.length : 0;
   const nextLabel = prefix + String(sum < 1 ? 1 : sum).padStart(paddedLength, '0');
   return nextLabel.length <= MAX_TEXT_LENGTHS.label ? nextLabel : label;
+}
+
+/** Orders labels by prefix, then by number: `D2` comes before `D10`. */
+export function compareLabels(left: string, right: string): number {
+  const getSortKey = (label: string): string => {
+    const parts = splitLabel(label);
+    return parts ? parts.prefix + parts.digits.padStart(MAX_TEXT_LENGTHS.label, '0') : label;
+  };
+  return compareText(getSortKey(left), getSortKey(right));
 }

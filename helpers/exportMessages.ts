@@ -16,7 +16,7 @@ export function describeExportRefusal(error: unknown): ExportRefusal | undefined
   if (error instanceof NoScenesError)
     return { title: 'No scenes to export', message: 'Add a scene to this project first.' };
   if (error instanceof XdtsCompatibilityError) {
-    const advice = 'XDTS needs at least one column, with one drawing on each frame.';
+    const advice = 'XDTS needs at least one column, with at most one drawing on each frame.';
     return { title: 'Not ready for XDTS', message: [...error.problems, advice].join('\n') };
   }
   if (!(error instanceof LimitError)) return undefined;

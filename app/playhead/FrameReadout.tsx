@@ -119,7 +119,6 @@ const useStyles = createStylesHook(({ colours, getPaletteTone }) => ({
   length: {
     fontFamily: FONT_FAMILIES.mono,
     fontSize: LENGTH_FONT_SIZE,
-    color: colours.secondaryText,
   },
   timecode: { right: 0, textAlign: 'right' },
 }));

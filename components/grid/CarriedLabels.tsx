@@ -2,10 +2,12 @@ import { useValue } from '@legendapp/state/react';
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { MarkerChip, OverflowChip } from '@/components/MarkerChip';
 import { createStylesHook, useTheme } from '@/components/themeContext';
-import { FONT_FAMILIES } from '@/constants/tokens';
+import { FONT_FAMILIES, RADII } from '@/constants/tokens';
+import type { Marker } from '@/domain/records';
 import { getColumnExposures } from '@/domain/sheet';
-import { findTopExposure } from '@/domain/sheetQueries';
+import { findMarkersAtFrame, findTopExposure } from '@/domain/sheetQueries';
 import type { ReadonlyObservableValue } from '@/state/observableValue';
 
 import { ColumnViewport } from './ColumnViewport';
@@ -16,6 +18,8 @@ import { getFirstVisibleFrame } from './gridLayout';
 
 /** Short enough not to cover the label of a row that is half a row below the top. */
 const HEIGHT_RATIO = 0.72;
+/** Leaves the gutter's first length bar visible. */
+const MARKER_INSET = 11;
 const CARRIED_LABEL_METRICS = { ...LABEL_METRICS, maxFontSize: 12 };
 
 interface CarriedLabelProps {
@@ -58,13 +62,18 @@ interface CarriedLabelsProps {
   scrollY$: ReadonlyObservableValue<number>;
 }
 
+function useTopFrame(scrollY$: ReadonlyObservableValue<number>): number {
+  const { rowHeight } = useGridContext().layout;
+  return useValue(() => getFirstVisibleFrame(scrollY$.get(), rowHeight));
+}
+
 function CarriedLabelRow({
   scrollY$,
   height,
 }: CarriedLabelsProps & { height: number }): ReactElement[] {
   const sheet = useGridSheet();
   const { layout, renderedColumns } = useGridContext();
-  const topFrame = useValue(() => getFirstVisibleFrame(scrollY$.get(), layout.rowHeight));
+  const topFrame = useTopFrame(scrollY$);
   return renderedColumns.map(({ column, left }) => {
     const exposure = findTopExposure(getColumnExposures(sheet, column.id), topFrame);
     const label = exposure && exposure.startFrame < topFrame ? exposure.label : null;
@@ -81,7 +90,35 @@ function CarriedLabelRow({
   });
 }
 
-/** Shows, in parentheses at the top of the viewport, the label of each hold that began above it. */
+const CarriedMarkerChip = memo(function CarriedMarkerChip({
+  marker,
+  otherCount,
+}: {
+  marker: Marker;
+  otherCount: number;
+}): ReactElement {
+  const styles = useStyles();
+  const { layout } = useGridContext();
+  return (
+    <View
+      style={[styles.background, styles.marker, { maxWidth: layout.gutterWidth - MARKER_INSET }]}
+    >
+      <MarkerChip marker={{ ...marker, text: `(${marker.text})` }} />
+      {otherCount > 0 && <OverflowChip count={otherCount} />}
+    </View>
+  );
+});
+
+function CarriedMarker({ scrollY$ }: CarriedLabelsProps): ReactElement | null {
+  const topFrame = useTopFrame(scrollY$);
+  const markers = findMarkersAtFrame(useGridSheet().markers, topFrame);
+  const latestMarker = markers.at(-1);
+  // A marker that starts on the top row has its own chip there.
+  if (!latestMarker || latestMarker.frame === topFrame) return null;
+  return <CarriedMarkerChip marker={latestMarker} otherCount={markers.length - 1} />;
+}
+
+/** Labels, in parentheses at the top of the viewport, the holds and markers that began above it. */
 export function CarriedLabels({ scrollY$ }: CarriedLabelsProps): ReactElement {
   const styles = useStyles();
   const height = Math.round(useGridContext().layout.rowHeight * HEIGHT_RATIO);
@@ -90,6 +127,7 @@ export function CarriedLabels({ scrollY$ }: CarriedLabelsProps): ReactElement {
       <ColumnViewport>
         <CarriedLabelRow scrollY$={scrollY$} height={height} />
       </ColumnViewport>
+      <CarriedMarker scrollY$={scrollY$} />
     </View>
   );
 }
@@ -102,6 +140,7 @@ const useStyles = createStylesHook(({ colours }) => ({
     backgroundColor: colours.grid,
     pointerEvents: 'none',
   },
+  marker: { top: 1, right: 3, flexDirection: 'row', gap: 3, borderRadius: RADII.exposure },
   hidden: { opacity: 0 },
   text: { fontFamily: FONT_FAMILIES.mono, textAlign: 'center' },
 }));

@@ -58,7 +58,12 @@ export function DrawingLabel({
 }
 
 const styles = StyleSheet.create({
-  text: { fontFamily: FONT_FAMILIES.monoBold, lineHeight: LINE_HEIGHT, includeFontPadding: false },
+  text: {
+    fontFamily: FONT_FAMILIES.monoBold,
+    lineHeight: LINE_HEIGHT,
+    includeFontPadding: false,
+    borderRadius: 4,
+  },
   key: {
     alignItems: 'center',
     justifyContent: 'center',

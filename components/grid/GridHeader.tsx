@@ -14,7 +14,7 @@ import { fitFontSize } from './fitFontSize';
 import { useGridContext } from './gridContext';
 import { GRID_HEADER_HEIGHT } from './gridLayout';
 
-const NAME_METRICS = { characterWidth: 0.62, minFontSize: 9, maxFontSize: 12 };
+const NAME_METRICS = { characterWidth: 0.72, minFontSize: 9, maxFontSize: 12 };
 
 /** The header is read-only where a handler is omitted. */
 export interface GridHeaderHandlers {

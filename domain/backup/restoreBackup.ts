@@ -1,5 +1,5 @@
 import type { ChangeSet } from '@/domain/changeSet';
-import { copySheet, createIdMapper, insertProjects } from '@/domain/edits/copyRecords';
+import { copySheet, insertProjects } from '@/domain/edits/copyRecords';
 import type { Library } from '@/domain/library';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import type { IdGenerator } from '@/domain/records';
@@ -18,7 +18,6 @@ export function restoreBackup(library: Library, backup: Backup, createId: IdGene
     ...libraryNames,
     ...backup.projects.map(({ project }) => project.name),
   ]);
-  const mapId = createIdMapper(createId);
 
   function reserveName(name: string): string {
     if (!libraryNames.has(name)) return name;
@@ -34,10 +33,10 @@ export function restoreBackup(library: Library, backup: Backup, createId: IdGene
 
   return insertProjects(
     backup.projects.map(({ project, sheets }) => {
-      const id = mapId(project.id);
+      const id = createId();
       return {
         project: { ...project, id, name: reserveName(project.name) },
-        sheets: sheets.map((sheet) => copySheet(sheet, id, mapId)),
+        sheets: sheets.map((sheet) => copySheet(sheet, id, createId)),
       };
     }),
   );

@@ -54,7 +54,7 @@ export function duplicateColumn(sheet: Sheet, columnId: string, createId: IdGene
   const name = createCopyName(column.name, sheet.columns, MAX_TEXT_LENGTHS.columnName);
   return {
     columns: insertRecordAfter(sheet.columns, columnId, { ...column, id: mapId(columnId), name }),
-    exposures: { inserted: copyExposures(exposures, mapId) },
+    exposures: { inserted: copyExposures(exposures, mapId, createId) },
   };
 }
 

@@ -11,22 +11,28 @@ export function createIdMapper(createId: IdGenerator): IdMapper {
   return memoize<IdMapper>(() => createId());
 }
 
-export function copyExposures(exposures: readonly Exposure[], mapId: IdMapper): Exposure[] {
+/** Nothing references an exposure, so its id is not added to the map. */
+export function copyExposures(
+  exposures: readonly Exposure[],
+  mapId: IdMapper,
+  createId: IdGenerator,
+): Exposure[] {
   return exposures.map((exposure) => ({
     ...exposure,
-    id: mapId(exposure.id),
+    id: createId(),
     columnId: mapId(exposure.columnId),
     runId: exposure.runId && mapId(exposure.runId),
   }));
 }
 
 /** Copies `sheet` into the project `projectId`, giving every record a new id. */
-export function copySheet(sheet: Sheet, projectId: string, mapId: IdMapper): Sheet {
+export function copySheet(sheet: Sheet, projectId: string, createId: IdGenerator): Sheet {
+  const mapId = createIdMapper(createId);
   const sceneId = mapId(sheet.scene.id);
   return assembleSheet({
     scene: { ...sheet.scene, id: sceneId, projectId },
     columns: sheet.columns.map((column) => ({ ...column, id: mapId(column.id), sceneId })),
-    exposures: copyExposures(listExposures(sheet), mapId),
+    exposures: copyExposures(listExposures(sheet), mapId, createId),
     beatGroups: sheet.beatGroups.map((group) => ({ ...group, id: mapId(group.id), sceneId })),
     markers: sheet.markers.map((marker) => ({
       ...marker,

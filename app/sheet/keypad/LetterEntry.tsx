@@ -7,9 +7,9 @@ import { PillButton } from '@/components/PillButton';
 import { createStylesHook } from '@/components/themeContext';
 import { RADII, SIZES, SPACING } from '@/constants/tokens';
 import { listRecentLabels, typeLabel } from '@/domain/keypad';
+import { compareLabels } from '@/domain/labels';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import { getColumnExposures } from '@/domain/sheet';
-import { compareText } from '@/domain/text';
 import { useStores } from '@/state/contexts';
 import type { KeypadTool } from '@/state/keypadTool';
 
@@ -58,7 +58,7 @@ export function LetterEntry({ tool, onPressDigits }: LetterEntryProps): ReactEle
       >
         {/* Sorted, so that a label stays under the finger from one entry to the next. */}
         {listRecentLabels(getColumnExposures(sheet, columnId), frame)
-          .sort(compareText)
+          .sort(compareLabels)
           .map((label) => (
             <PillButton
               key={label}
