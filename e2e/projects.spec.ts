@@ -107,7 +107,7 @@ test.describe('in the sample project', () => {
       await app.grid.scrollToFrame(47);
       await app.grid.tapPoint(await app.grid.getRulerPoint(49));
 
-      await expect(app.grid.getRow(49)).toContainText('00:00:04:00');
+      await expect(app.grid.getRow(49)).toHaveAccessibleName(/^Frame 49, 00:00:04:00/);
       await expect(page.getByTestId('playhead-timecode')).toHaveText('00:00:04:00');
     });
 

@@ -19,7 +19,8 @@ test.describe('with a run on 2s', () => {
   test('frame 49 reads 00:00:02:00', async ({ app }) => {
     await app.goToFrame(49);
 
-    await expect(app.grid.getRow(49)).toContainText('00:00:02:00');
+    await expect(app.getText(/^\s*00:00:02:00$/)).toBeInViewport();
+    await expect(app.grid.getRow(49)).toHaveAccessibleName('Frame 49, 00:00:02:00');
   });
 
   test('Cancel on a collision changes nothing', async ({ app }) => {

@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColumnExample, ExampleColumn } from '@/app/guide/ExampleColumn';
-import { RulerRow } from '@/components/grid/RulerRow';
+import { GridRow } from '@/components/grid/GridRow';
+import { RulerCells } from '@/components/grid/RulerCells';
 import { createStylesHook } from '@/components/themeContext';
 import { RADII } from '@/constants/tokens';
 
@@ -40,9 +41,16 @@ export function RowHeightPreview({ rowHeight }: { rowHeight: number }): ReactEle
       <View style={styles.content}>
         <View style={StyleSheet.absoluteFill}>
           {range(1, frameCount + 1).map((frame) => (
-            <RulerRow key={frame} frame={frame} fps={24} frameDigitCount={2} description="" />
+            <GridRow key={frame} frame={frame} fps={24} description="" />
           ))}
         </View>
+        <RulerCells
+          startFrame={1}
+          endFrame={frameCount}
+          fps={24}
+          width={RULER_WIDTH}
+          rowHeight={rowHeight}
+        />
         {COLUMN_EXAMPLES.map((example) => (
           <ExampleColumn
             key={example.colourName}

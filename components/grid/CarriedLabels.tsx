@@ -5,7 +5,7 @@ import { Text, View } from 'react-native';
 import { MarkerChip, OverflowChip } from '@/components/MarkerChip';
 import { createStylesHook, useTheme } from '@/components/themeContext';
 import { FONT_FAMILIES, RADII } from '@/constants/tokens';
-import type { Marker } from '@/domain/records';
+import type { Exposure, Marker } from '@/domain/records';
 import { getColumnExposures } from '@/domain/sheet';
 import { findMarkersAtFrame, findTopExposure } from '@/domain/sheetQueries';
 import type { ReadonlyObservableValue } from '@/state/observableValue';
@@ -62,9 +62,9 @@ interface CarriedLabelsProps {
   scrollY$: ReadonlyObservableValue<number>;
 }
 
-function useTopFrame(scrollY$: ReadonlyObservableValue<number>): number {
-  const { rowHeight } = useGridContext().layout;
-  return useValue(() => getFirstVisibleFrame(scrollY$.get(), rowHeight));
+function findCarriedLabel(exposures: readonly Exposure[], topFrame: number): string {
+  const exposure = findTopExposure(exposures, topFrame);
+  return exposure && exposure.startFrame < topFrame ? exposure.label : '';
 }
 
 function CarriedLabelRow({
@@ -73,49 +73,46 @@ function CarriedLabelRow({
 }: CarriedLabelsProps & { height: number }): ReactElement[] {
   const sheet = useGridSheet();
   const { layout, renderedColumns } = useGridContext();
-  const topFrame = useTopFrame(scrollY$);
-  return renderedColumns.map(({ column, left }) => {
-    const exposure = findTopExposure(getColumnExposures(sheet, column.id), topFrame);
-    const label = exposure && exposure.startFrame < topFrame ? exposure.label : null;
-    return (
-      <CarriedLabel
-        key={column.id}
-        label={label}
-        colour={column.colour}
-        left={left + SPAN_INSET_X}
-        width={layout.columnWidth - 2 * SPAN_INSET_X}
-        height={height}
-      />
-    );
-  });
+  // Subscribing to one string renders when a label changes, rather than on every row scrolled.
+  const labels = useValue(() => {
+    const topFrame = getFirstVisibleFrame(scrollY$.get(), layout.rowHeight);
+    return renderedColumns
+      .map(({ column }) => findCarriedLabel(getColumnExposures(sheet, column.id), topFrame))
+      .join('\n');
+  }).split('\n');
+  return renderedColumns.map(({ column, left }, index) => (
+    <CarriedLabel
+      key={column.id}
+      label={labels[index] || null}
+      colour={column.colour}
+      left={left + SPAN_INSET_X}
+      width={layout.columnWidth - 2 * SPAN_INSET_X}
+      height={height}
+    />
+  ));
 }
 
-const CarriedMarkerChip = memo(function CarriedMarkerChip({
-  marker,
-  otherCount,
-}: {
-  marker: Marker;
-  otherCount: number;
-}): ReactElement {
+function CarriedMarker({ scrollY$ }: CarriedLabelsProps): ReactElement | null {
   const styles = useStyles();
-  const { layout } = useGridContext();
+  const { markers } = useGridSheet();
+  const { rowHeight, gutterWidth } = useGridContext().layout;
+
+  function findCarriedMarkers(): Marker[] {
+    const topFrame = getFirstVisibleFrame(scrollY$.get(), rowHeight);
+    const coveringMarkers = findMarkersAtFrame(markers, topFrame);
+    // A marker that starts on the top row has its own chip there.
+    return coveringMarkers.at(-1)?.frame === topFrame ? [] : coveringMarkers;
+  }
+
+  const marker = useValue(() => findCarriedMarkers().at(-1));
+  const otherCount = useValue(() => findCarriedMarkers().length - 1);
+  if (!marker) return null;
   return (
-    <View
-      style={[styles.background, styles.marker, { maxWidth: layout.gutterWidth - MARKER_INSET }]}
-    >
+    <View style={[styles.background, styles.marker, { maxWidth: gutterWidth - MARKER_INSET }]}>
       <MarkerChip marker={{ ...marker, text: `(${marker.text})` }} />
       {otherCount > 0 && <OverflowChip count={otherCount} />}
     </View>
   );
-});
-
-function CarriedMarker({ scrollY$ }: CarriedLabelsProps): ReactElement | null {
-  const topFrame = useTopFrame(scrollY$);
-  const markers = findMarkersAtFrame(useGridSheet().markers, topFrame);
-  const latestMarker = markers.at(-1);
-  // A marker that starts on the top row has its own chip there.
-  if (!latestMarker || latestMarker.frame === topFrame) return null;
-  return <CarriedMarkerChip marker={latestMarker} otherCount={markers.length - 1} />;
 }
 
 /** Labels, in parentheses at the top of the viewport, the holds and markers that began above it. */

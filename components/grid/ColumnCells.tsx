@@ -1,3 +1,4 @@
+import times from 'lodash/times';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -7,6 +8,7 @@ import { RADII } from '@/constants/tokens';
 import { findCoverageFaultsInRange } from '@/domain/coverage';
 import {
   containsFrame,
+  countFrames,
   type FrameRange,
   getFrameRange,
   intersectRanges,
@@ -15,6 +17,7 @@ import { getDrawingMark } from '@/domain/labels';
 import type { Column, Exposure } from '@/domain/records';
 import { findExposuresInRange } from '@/domain/sheetQueries';
 
+import { isPlainLabel, PlainLabels } from './DrawingLabel';
 import { ExposureSpan, SPAN_INSET_X } from './ExposureSpan';
 import { getRangeBounds } from './gridLayout';
 
@@ -43,26 +46,39 @@ export const ColumnCells = memo(function ColumnCells({
   const faults = findCoverageFaultsInRange(exposures, blockRange);
   // An outline that continues into another block is drawn one row too long, and clipped.
   const outlineRange = { startFrame: startFrame - 1, endFrame: endFrame + 1 };
+  const spans = findExposuresInRange(exposures, blockRange).map((exposure) => {
+    const { label } = exposure;
+    const range = getFrameRange(exposure);
+    const mark = getDrawingMark(column, label);
+    const startsInOverlap = faults.some((fault) => containsFrame(fault, range.startFrame));
+    const isPlain =
+      mark === 'inbetween' && !startsInOverlap && isPlainLabel(label, width - 2 * SPAN_INSET_X);
+    return { label, range, mark, startsInOverlap, isPlain };
+  });
+  const plainLabelsByRow = times(
+    countFrames(blockRange),
+    (rowIndex) =>
+      spans.find(({ isPlain, range }) => isPlain && range.startFrame === startFrame + rowIndex)
+        ?.label ?? '',
+  );
+
   return (
     <View style={[styles.column, { left, width }]}>
-      {findExposuresInRange(exposures, blockRange).map((exposure, index) => {
-        const range = getFrameRange(exposure);
-        const startsInOverlap = faults.some((fault) => containsFrame(fault, range.startFrame));
-        return (
-          <ExposureSpan
-            key={index}
-            label={exposure.label}
-            mark={getDrawingMark(column, exposure.label)}
-            tone={tone}
-            labelBackgroundColour={startsInOverlap ? colours.grid : undefined}
-            columnWidth={width}
-            rowHeight={rowHeight}
-            {...getRangeBounds(intersectRanges(range, blockRange), rowHeight, startFrame)}
-            hasStart={range.startFrame >= startFrame}
-            hasEnd={range.endFrame <= endFrame}
-          />
-        );
-      })}
+      {spans.map(({ label, range, mark, startsInOverlap, isPlain }, index) => (
+        <ExposureSpan
+          key={index}
+          label={isPlain ? null : label}
+          mark={mark}
+          tone={tone}
+          labelBackgroundColour={startsInOverlap ? colours.grid : undefined}
+          columnWidth={width}
+          rowHeight={rowHeight}
+          {...getRangeBounds(intersectRanges(range, blockRange), rowHeight, startFrame)}
+          hasStart={range.startFrame >= startFrame}
+          hasEnd={range.endFrame <= endFrame}
+        />
+      ))}
+      <PlainLabels labelsByRow={plainLabelsByRow} colour={tone.text} rowHeight={rowHeight} />
       {faults.map((fault, index) => (
         <View
           key={index}

@@ -57,7 +57,35 @@ export function DrawingLabel({
   return <View style={[styles[mark], { marginTop, borderColor: colour }, circleSize]}>{text}</View>;
 }
 
+/** True if `label` can be a line of `PlainLabels`: Space Mono has its glyphs, and it fits unscaled. */
+export function isPlainLabel(label: string, width: number): boolean {
+  return (
+    /^[!-~]+$/.test(label) && fitFontSize(label, width, LABEL_METRICS) === LABEL_METRICS.maxFontSize
+  );
+}
+
+/** Unmarked labels of consecutive rows as one text, which is much cheaper than a text for each. */
+export function PlainLabels({
+  labelsByRow,
+  colour,
+  rowHeight,
+}: {
+  labelsByRow: readonly string[];
+  colour: string;
+  rowHeight: number;
+}): ReactElement {
+  return (
+    <Text
+      allowFontScaling={false}
+      style={[styles.text, styles.plainLabels, { color: colour, lineHeight: rowHeight }]}
+    >
+      {labelsByRow.join('\n').trimEnd()}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
+  plainLabels: { fontSize: LABEL_METRICS.maxFontSize, textAlign: 'center' },
   text: {
     fontFamily: FONT_FAMILIES.monoBold,
     lineHeight: LINE_HEIGHT,

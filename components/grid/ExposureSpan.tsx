@@ -18,7 +18,8 @@ const WAVE_WIDTH = 8;
 const WAVE_PERIOD = 8;
 
 interface ExposureSpanProps {
-  label: string;
+  /** Null if the column draws the label instead. */
+  label: string | null;
   mark: DrawingMark;
   tone: Tone;
   labelBackgroundColour?: string;
@@ -87,7 +88,7 @@ export const ExposureSpan = memo(function ExposureSpan({
         },
       ]}
     >
-      {hasStart && (
+      {hasStart && label !== null && (
         <DrawingLabel
           label={label}
           mark={mark}

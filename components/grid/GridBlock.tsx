@@ -1,7 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createStylesHook } from '@/components/themeContext';
 import { countFrames } from '@/domain/frameRange';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 
@@ -10,10 +9,11 @@ import { ColumnViewport } from './ColumnViewport';
 import { describeRows } from './describeRows';
 import { useGridContext, useGridSheet } from './gridContext';
 import { getBlockRange } from './gridLayout';
+import { GridRow } from './GridRow';
 import { GutterCells } from './GutterCells';
 import { hasSameRows } from './hasSameRows';
 import { PastEndHatching } from './PastEndHatching';
-import { RulerRow } from './RulerRow';
+import { RulerCells } from './RulerCells';
 
 interface BlockRowsProps {
   sheet: Sheet;
@@ -28,7 +28,6 @@ function areBlockPropsEqual(previous: BlockRowsProps, next: BlockRowsProps): boo
 }
 
 const BlockRows = memo(function BlockRows({ sheet, endFrame }: BlockRowsProps): ReactElement {
-  const styles = useStyles();
   const { fps, layout, renderedColumns, rowActions, onRowAction } = useGridContext();
   const { rowHeight } = layout;
   const range = getBlockRange(endFrame);
@@ -38,18 +37,17 @@ const BlockRows = memo(function BlockRows({ sheet, endFrame }: BlockRowsProps): 
   return (
     <View style={{ height: rowCount * rowHeight }}>
       {describeRows(sheet, fps, range).map((description, rowIndex) => (
-        <RulerRow
+        <GridRow
           key={rowIndex}
           frame={range.startFrame + rowIndex}
           fps={fps}
-          frameDigitCount={layout.frameDigitCount}
           description={description}
           rowActions={rowActions}
           onRowAction={onRowAction}
         />
       ))}
       <View aria-hidden style={styles.cells}>
-        <View style={[styles.ruler, { width: layout.rulerWidth }]} />
+        <RulerCells {...range} fps={fps} width={layout.rulerWidth} rowHeight={rowHeight} />
         {pastEndRowCount > 0 && (
           <PastEndHatching width={layout.width} height={pastEndRowCount * rowHeight} />
         )}
@@ -82,12 +80,6 @@ export function GridBlock({ endFrame }: { endFrame: number }): ReactElement {
   return <BlockRows sheet={useGridSheet()} endFrame={endFrame} />;
 }
 
-const useStyles = createStylesHook(({ colours }) => ({
+const styles = StyleSheet.create({
   cells: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-  ruler: {
-    flex: 1,
-    borderRightWidth: 1,
-    borderColor: colours.divider,
-    backgroundColor: colours.ruler,
-  },
-}));
+});

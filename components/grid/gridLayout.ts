@@ -29,7 +29,6 @@ export interface GridDimensions {
 }
 
 export interface GridLayout extends GridDimensions {
-  frameDigitCount: number;
   rulerWidth: number;
   columnWidth: number;
   /** The width between the ruler and the gutter, in which the columns scroll. */
@@ -67,7 +66,6 @@ export function computeGridLayout(dimensions: GridDimensions): GridLayout {
     columnCount === 0 ? availableWidth : Math.min(contentWidth, availableWidth);
   return {
     ...dimensions,
-    frameDigitCount,
     rulerWidth,
     columnWidth,
     columnViewportWidth,
