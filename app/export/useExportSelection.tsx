@@ -68,7 +68,7 @@ export function useExportSelection(
 
   function setScope(scope: ExportScope): void {
     const defaultScene =
-      scene ?? scenes.find(({ id }) => id === params?.sceneId || scenes.length === 1);
+      scene ?? (scenes.length === 1 ? scenes[0] : scenes.find(({ id }) => id === params?.sceneId));
     if (scope === 'project') setIds(project && { projectId: project.id });
     else if (defaultScene) selectScene(defaultScene);
     else pickScene();

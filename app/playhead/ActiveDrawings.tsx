@@ -18,7 +18,7 @@ const TILE_PADDING = 4;
 const LARGE_TILE = { height: 56, maxFontSize: 20, lineHeight: 30 };
 const SMALL_TILE = { height: 38, maxFontSize: 14, lineHeight: 21 };
 /** More rows scroll; the half row shows that they are there. */
-const MAX_VISIBLE_ROW_COUNTS = { tallScreen: 3.5, shortScreen: 1.5 };
+const MAX_VISIBLE_ROW_COUNTS = { tallScreen: 4.5, shortScreen: 1.5 };
 
 interface DrawingTileProps {
   column: Column;

@@ -1,5 +1,5 @@
 import { LegendList } from '@legendapp/list/react-native';
-import { memo, type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { countFrames } from '@/domain/frameRange';
@@ -9,7 +9,8 @@ import { getBlockRange, listBlockEndFrames, ROWS_PER_BLOCK } from './gridLayout'
 import { RowOverlay } from './RowOverlay';
 import type { GridController } from './useGridController';
 
-const OVERSCAN_ROW_COUNT = 6;
+/** Rows rendered beyond the viewport: few on opening, and a whole block once the list has scrolled. */
+const INITIAL_OVERSCAN_ROW_COUNT = 3;
 
 interface BlockListProps extends Pick<GridController, 'listRef' | 'bottomInset'> {
   rowCount: number;
@@ -30,6 +31,7 @@ export const BlockList = memo(function BlockList({
   onScroll,
   onMomentumChange,
 }: BlockListProps): ReactElement {
+  const [hasScrolled, setHasScrolled] = useState(false);
   const blockEndFrames = useMemo(() => listBlockEndFrames(rowCount), [rowCount]);
   return (
     <LegendList
@@ -40,12 +42,15 @@ export const BlockList = memo(function BlockList({
       keyExtractor={String}
       getFixedItemSize={(endFrame) => countFrames(getBlockRange(endFrame)) * rowHeight}
       estimatedItemSize={ROWS_PER_BLOCK * rowHeight}
-      drawDistance={OVERSCAN_ROW_COUNT * rowHeight}
+      drawDistance={(hasScrolled ? ROWS_PER_BLOCK : INITIAL_OVERSCAN_ROW_COUNT) * rowHeight}
       recycleItems
       maintainVisibleContentPosition={false}
       ListHeaderComponent={RowOverlay}
       ListHeaderComponentStyle={styles.rowOverlay}
-      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
+      onScroll={({ nativeEvent }) => {
+        setHasScrolled(true);
+        onScroll(nativeEvent.contentOffset.y);
+      }}
       onMomentumScrollBegin={() => onMomentumChange(true)}
       onMomentumScrollEnd={() => onMomentumChange(false)}
       contentContainerStyle={{ paddingBottom: bottomInset }}
