@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
 import { fitFontSize, LABEL_METRICS } from '@/components/grid/fitFontSize';
@@ -55,7 +55,11 @@ function ActiveLabels({ column, exposures, frame$, width, size }: DrawingTilePro
   );
 }
 
-function DrawingTile(props: DrawingTileProps): ReactElement {
+/** A tile that is scrolled out of view does not follow the playhead. */
+function DrawingTile({
+  isInView,
+  ...props
+}: DrawingTileProps & { isInView: boolean }): ReactElement {
   const { column, width, size } = props;
   const { tint: backgroundColor, text: color } = useTheme().getColumnTone(column.colour);
   const paddingTop = getVerticalMargin(size) + 1;
@@ -67,7 +71,7 @@ function DrawingTile(props: DrawingTileProps): ReactElement {
       <Text allowFontScaling={false} numberOfLines={1} style={[styles.name, { color }]}>
         {column.name}
       </Text>
-      <ActiveLabels {...props} />
+      {isInView && <ActiveLabels {...props} />}
     </View>
   );
 }
@@ -82,25 +86,34 @@ export function ActiveDrawings({
 }): ReactElement {
   const { isShort } = useScreenShape();
   const [{ width }, handleLayout] = useMeasuredSize();
+  const [firstRowIndex, setFirstRowIndex] = useState(0);
   const columnCount = sheet.columns.length;
   const maxTilesPerRow = Math.max(Math.floor((width + TILE_GAP) / (MIN_TILE_WIDTH + TILE_GAP)), 1);
   const rowCount = Math.ceil(columnCount / maxTilesPerRow);
-  const tileWidth = Math.floor((width + TILE_GAP) / Math.ceil(columnCount / rowCount)) - TILE_GAP;
+  const tilesPerRow = Math.ceil(columnCount / rowCount);
+  const tileWidth = Math.floor((width + TILE_GAP) / tilesPerRow) - TILE_GAP;
   const size = rowCount === 1 && !isShort ? LARGE_TILE : SMALL_TILE;
-  const maxHeight =
-    (size.height + TILE_GAP) * MAX_VISIBLE_ROW_COUNTS[isShort ? 'shortScreen' : 'tallScreen'];
+  const rowPitch = size.height + TILE_GAP;
+  const visibleRowCount = MAX_VISIBLE_ROW_COUNTS[isShort ? 'shortScreen' : 'tallScreen'];
+  const startIndex = firstRowIndex * tilesPerRow;
+  const endIndex = startIndex + Math.ceil(visibleRowCount + 1) * tilesPerRow;
   return (
     <ScrollView
       tabIndex={0}
       onLayout={handleLayout}
       alwaysBounceVertical={false}
-      style={{ maxHeight }}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) =>
+        setFirstRowIndex(Math.floor(nativeEvent.contentOffset.y / rowPitch))
+      }
+      style={{ maxHeight: rowPitch * visibleRowCount }}
       contentContainerStyle={styles.tiles}
     >
       {width > 0 &&
-        sheet.columns.map((column) => (
+        sheet.columns.map((column, columnIndex) => (
           <DrawingTile
             key={column.id}
+            isInView={startIndex <= columnIndex && columnIndex < endIndex}
             column={column}
             exposures={getColumnExposures(sheet, column.id)}
             frame$={frame$}
