@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { useTheme } from '@/components/themeContext';
+import { useStores } from '@/state/contexts';
 
 import { DiagnosticsScreen } from './diagnostics/DiagnosticsScreen';
 import { ExportScreen } from './export/ExportScreen';
@@ -23,6 +24,7 @@ const WITHOUT_SWIPE_BACK: StackNavigationOptions = { gestureEnabled: false };
 
 export function RootNavigator(): ReactElement {
   const { colours, isDark } = useTheme();
+  const { toastStore } = useStores();
   const screenOptions: StackNavigationOptions = {
     headerShown: false,
     cardStyle: { flex: 1 },
@@ -30,6 +32,7 @@ export function RootNavigator(): ReactElement {
   };
   return (
     <NavigationContainer
+      onStateChange={toastStore.dismissUndoToast}
       theme={{
         ...DefaultTheme,
         dark: isDark,

@@ -36,7 +36,6 @@ export function ScreenList<Item>({
       )}
       extraData={renderItem}
       recycleItems
-      keyboardShouldPersistTaps="handled"
       estimatedItemSize={estimatedItemHeight + itemGap}
       estimatedListSize={{ width, height }}
       ListHeaderComponent={header && <View style={styles.column}>{header}</View>}

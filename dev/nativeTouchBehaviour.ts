@@ -38,15 +38,19 @@ function suppressScrollAfterLongPress(): void {
   );
 }
 
-/** A browser ignores a gesture's `touch-action` inside a scroll view, and takes sideways drags itself. */
-function passSidewaysDragsToGestures(): void {
+function disableBrowserScrollFeatures(): void {
   const style = document.createElement('style');
-  style.textContent = '[style*="touch-action: pan-y"] > * { touch-action: pan-y }';
+  style.textContent = [
+    // A browser ignores a gesture's `touch-action` inside a scroll view, and takes sideways drags.
+    '[style*="touch-action: pan-y"] > * { touch-action: pan-y }',
+    // Scroll anchoring would move the grid whenever the keypad's cursor moves.
+    '* { overflow-anchor: none }',
+  ].join('\n');
   document.head.append(style);
 }
 
 export function emulateNativeTouchBehaviour(): void {
   suppressRetargetedClicks();
   suppressScrollAfterLongPress();
-  passSidewaysDragsToGestures();
+  disableBrowserScrollFeatures();
 }

@@ -1,3 +1,4 @@
+import upperFirst from 'lodash/upperFirst';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -48,7 +49,7 @@ export function PanelHeader({
           )}
         </View>
         <AppText variant="secondary" numberOfLines={1} allowFontScaling={false}>
-          {subtitle ?? position}
+          {subtitle ?? upperFirst(position)}
         </AppText>
       </View>
       {children}

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { type ReactElement, useEffect, useReducer, useState } from 'react';
+import { type ReactElement, useReducer, useState } from 'react';
 
 import type { SheetHighlight } from '@/app/navigation/routes';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
@@ -12,7 +12,6 @@ import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { countDiagnostics } from '@/domain/diagnostics';
 import type { Sheet } from '@/domain/sheet';
 import { getLastUsedFrame } from '@/domain/sheetQueries';
-import { useStores } from '@/state/contexts';
 
 import { useRevealNewColumn } from './columns/useRevealNewColumn';
 import { EmptySheetPrompt } from './EmptySheetPrompt';
@@ -50,7 +49,6 @@ export function SheetEditor({
   highlight,
 }: OpenSheet & { highlight?: SheetHighlight }): ReactElement {
   const { scene, columns } = sheet;
-  const { toastStore } = useStores();
   const { isShort } = useScreenShape();
   const toolbarInset = useFloatingBarInset();
   const tools = useSheetTools();
@@ -79,7 +77,6 @@ export function SheetEditor({
     onLongPressGutter: overlays.openNewMarkerForm,
   });
   useRevealNewColumn(columns, grid.revealColumn);
-  useEffect(() => toastStore.dismissUndoToast, [toastStore]);
 
   const hasColumns = columns.length > 0;
   const columnOverlay = (
