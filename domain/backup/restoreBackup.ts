@@ -1,5 +1,5 @@
 import type { ChangeSet } from '@/domain/changeSet';
-import { copySheet, insertProjects } from '@/domain/edits/copyRecords';
+import { copySheet, createIdMapper, insertProjects } from '@/domain/edits/copyRecords';
 import type { Library } from '@/domain/library';
 import { MAX_TEXT_LENGTHS } from '@/domain/limits';
 import type { IdGenerator } from '@/domain/records';
@@ -31,12 +31,13 @@ export function restoreBackup(library: Library, backup: Backup, createId: IdGene
     return uniqueName;
   }
 
+  const mapId = createIdMapper(createId);
   return insertProjects(
     backup.projects.map(({ project, sheets }) => {
       const id = createId();
       return {
         project: { ...project, id, name: reserveName(project.name) },
-        sheets: sheets.map((sheet) => copySheet(sheet, id, createId)),
+        sheets: sheets.map((sheet) => copySheet(sheet, id, mapId, createId)),
       };
     }),
   );

@@ -26,8 +26,12 @@ export function copyExposures(
 }
 
 /** Copies `sheet` into the project `projectId`, giving every record a new id. */
-export function copySheet(sheet: Sheet, projectId: string, createId: IdGenerator): Sheet {
-  const mapId = createIdMapper(createId);
+export function copySheet(
+  sheet: Sheet,
+  projectId: string,
+  mapId: IdMapper,
+  createId: IdGenerator,
+): Sheet {
   const sceneId = mapId(sheet.scene.id);
   return assembleSheet({
     scene: { ...sheet.scene, id: sceneId, projectId },

@@ -5,7 +5,7 @@ import { getRecordById, type Scene } from '@/domain/records';
 import type { Sheet } from '@/domain/sheet';
 import { createCopyName } from '@/domain/uniqueNames';
 
-import { copySheet, insertSheets } from './copyRecords';
+import { copySheet, createIdMapper, insertSheets } from './copyRecords';
 import { getNextOrder, insertRecordAfter, moveRecord } from './ordering';
 
 export type SceneInput = Pick<Scene, 'name' | 'lengthFrames'>;
@@ -47,7 +47,7 @@ export function duplicateScene(
 ): ChangeSet {
   const { id, projectId, name } = sheet.scene;
   const siblings = listProjectScenes(library, projectId);
-  const copy = copySheet(sheet, projectId, createId);
+  const copy = copySheet(sheet, projectId, createIdMapper(createId), createId);
   const scene: Scene = {
     ...copy.scene,
     name: createCopyName(name, siblings, MAX_TEXT_LENGTHS.sceneName),
