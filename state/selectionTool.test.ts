@@ -91,3 +91,14 @@ it('changes nothing when the user declines to replace', async () => {
 
   expect(await readTiming()).toBe('1 1 2 2 3 3 3');
 });
+
+it('includes a drawing that is still being saved when it selects a column', async () => {
+  const { tool, sheetStore, columnId, readRange } = await selectSecondDrawing();
+
+  sheetStore.editSheet((sheet, createId) =>
+    saveHold(sheet, { columnId, label: '4', startFrame: 8, length: 2 }, createId),
+  );
+  tool.selectColumn(columnId);
+
+  expect(await readRange()).toEqual({ startFrame: 1, endFrame: 9 });
+});

@@ -4,6 +4,8 @@ import type { ChangeSet } from '@/domain/changeSet';
 import { canApplyCommand, type SelectionCommand } from '@/domain/edits/selectionCommands';
 import type { FrameRange } from '@/domain/frameRange';
 import { expandSelection, type Selection } from '@/domain/selection';
+import { getColumnExposures } from '@/domain/sheet';
+import { getLastExposedFrame } from '@/domain/sheetQueries';
 
 import { createObservableValue, type ReadonlyObservableValue } from './observableValue';
 import type { OverwriteConfirmer, SheetStore } from './sheetStore';
@@ -14,6 +16,8 @@ export interface SelectionTool {
   selection$: ReadonlyObservableValue<Selection | null>;
   /** Selects the whole exposures between two frames of a column, given in either order. */
   selectFrames: (columnId: string, anchorFrame: number, focusFrame: number) => void;
+  /** Selects a column from its first exposure to its last. */
+  selectColumn: (columnId: string) => void;
   /** Extends or shortens the selection to `frame`, or moves it there from another column. */
   extendSelection: (columnId: string, frame: number) => void;
   clearSelection: () => void;
@@ -71,6 +75,16 @@ export function createSelectionTool(
           endFrame: Math.max(anchorFrame, focusFrame),
         },
       })),
+    selectColumn: (columnId) =>
+      void sheetStore.runCommand((sheet) => {
+        const exposures = getColumnExposures(sheet, columnId);
+        const startFrame = exposures[0]?.startFrame;
+        if (startFrame)
+          publishSelection({
+            columnId,
+            range: { startFrame, endFrame: getLastExposedFrame(exposures) },
+          });
+      }),
     extendSelection: (columnId, frame) =>
       enqueueSelection((current) => ({
         columnId,

@@ -54,7 +54,7 @@ export function useLongPressGestures({
     if (column) {
       anchorRef.current = { columnId: column.id, frame: target.frame, hasMoved: false };
       onPressChange(true);
-      tools.startSelection(column.id, target.frame, target.frame);
+      tools.startSelection(column.id, target.frame);
     } else {
       onLongPressGutter(target.frame);
     }

@@ -10,8 +10,7 @@ import { ActionMenu, type MenuAction } from '@/components/overlays/ActionMenu';
 import { updateScene } from '@/domain/edits/scenes';
 import { type FrameRange, getMarkerRange } from '@/domain/frameRange';
 import type { Column, Marker } from '@/domain/records';
-import { getColumnExposures } from '@/domain/sheet';
-import { findMarkersStartingAtFrame, getLastExposedFrame } from '@/domain/sheetQueries';
+import { findMarkersStartingAtFrame } from '@/domain/sheetQueries';
 import { useStores } from '@/state/contexts';
 
 import { BeatForm } from './beats/BeatForm';
@@ -56,11 +55,12 @@ export function useSheetOverlays(
     navigation.setParams({ highlight: { ...range, columnId: null } });
   }
 
+  function selectWholeColumn({ id }: Column): void {
+    tools.selectionTool.selectColumn(id);
+    tools.keypadTool.closeKeypad();
+  }
+
   // A pending edit can commit while a menu is open, so its actions read the sheet when they run.
-  const selectWholeColumn = useStableCallback(({ id }: Column) => {
-    const exposures = getColumnExposures(sheet, id);
-    tools.startSelection(id, exposures[0]?.startFrame ?? 1, getLastExposedFrame(exposures) || 1);
-  });
   const openSceneForm = useStableCallback(() =>
     openOverlay(
       <SceneForm

@@ -13,8 +13,8 @@ export interface SheetTools {
   selectionTool: SelectionTool;
   /** The tool whose panel is docked, and which receives taps on cells. */
   activeTool: 'keypad' | 'selection' | null;
-  /** Closes the keypad and selects the exposures from `startFrame` to `endFrame`. */
-  startSelection: (columnId: string, startFrame: number, endFrame: number) => void;
+  /** Closes the keypad and selects the exposure or empty cell at `frame`. */
+  startSelection: (columnId: string, frame: number) => void;
 }
 
 export function useSheetTools(): SheetTools {
@@ -34,8 +34,8 @@ export function useSheetTools(): SheetTools {
     activeTool === 'keypad' ? keypadTool.closeKeypad : selectionTool.clearSelection,
   );
 
-  function startSelection(columnId: string, startFrame: number, endFrame: number): void {
-    selectionTool.selectFrames(columnId, startFrame, endFrame);
+  function startSelection(columnId: string, frame: number): void {
+    selectionTool.selectFrames(columnId, frame, frame);
     keypadTool.closeKeypad();
   }
 

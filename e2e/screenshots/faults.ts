@@ -50,9 +50,9 @@ export async function setPrinterFault(page: Page, fault: 'stalled' | 'failed') {
   }, fault);
 }
 
-/** Makes the next render of a timecode throw. */
+/** Makes the next render of a grid column throw, by removing a built-in that its labels use. */
 export async function injectRenderError(page: Page) {
   await page.evaluate(() => {
-    delete String.prototype.padStart;
+    delete String.prototype.trimEnd;
   });
 }
