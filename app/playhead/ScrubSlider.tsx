@@ -1,8 +1,8 @@
 import { useValue } from '@legendapp/state/react';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import { View } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
 
+import { AdjustableView } from '@/components/AdjustableView';
 import { FrameScrubber } from '@/components/FrameScrubber';
 import { createStylesHook } from '@/components/themeContext';
 import { OVERVIEW_INSET } from '@/components/TimingOverview';
@@ -12,7 +12,6 @@ import type { Sheet } from '@/domain/sheet';
 import type { Player } from '@/state/player';
 
 const THUMB_WIDTH = 8;
-const STEP_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 interface ThumbProps {
   sharedFrame: SharedValue<number>;
@@ -41,21 +40,15 @@ function AccessibleSlider({
     player.isPlaying$.get() ? player.frame$.peek() : player.frame$.get(),
   );
   return (
-    <View
-      accessible
-      accessibilityRole="adjustable"
-      aria-label="Scrub"
-      aria-valuemin={1}
-      aria-valuemax={lengthFrames}
-      aria-valuenow={frame}
-      aria-valuetext={`Frame ${frame} of ${lengthFrames}`}
-      accessibilityActions={STEP_ACTIONS}
-      onAccessibilityAction={({ nativeEvent }) =>
-        player.seekToFrame(player.frame$.peek() + (nativeEvent.actionName === 'increment' ? 1 : -1))
-      }
+    <AdjustableView
+      label="Scrub"
+      value={frame}
+      maxValue={lengthFrames}
+      valueText={`Frame ${frame} of ${lengthFrames}`}
+      onStep={(step) => player.seekToFrame(player.frame$.peek() + step)}
     >
       {children}
-    </View>
+    </AdjustableView>
   );
 }
 

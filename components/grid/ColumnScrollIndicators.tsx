@@ -3,6 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
+import { AdjustableView } from '@/components/AdjustableView';
 import { createStylesHook } from '@/components/themeContext';
 import { useInterpolatedStyle, useStepIndex } from '@/components/worklets/animatedStyles';
 
@@ -12,7 +13,6 @@ import { GRID_HEADER_HEIGHT } from './gridLayout';
 const SHADOW_WIDTH = 14;
 const THUMB_HEIGHT = 3;
 const MIN_THUMB_WIDTH = 16;
-const SCROLL_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Edge shadows and a scroll bar, which screen readers adjust to reach the other columns. */
 export const ColumnScrollIndicators = memo(function ColumnScrollIndicators({
@@ -38,31 +38,25 @@ export const ColumnScrollIndicators = memo(function ColumnScrollIndicators({
   );
   const firstColumnNumber = useStepIndex(scrollX, columnWidth) + 1;
 
-  function scrollByPage(actionName: string): void {
+  function scrollByPages(pageCount: number): void {
     const pageWidth = Math.floor(width / columnWidth) * columnWidth;
-    scrollX.set(
-      clamp(scrollX.get() + (actionName === 'increment' ? pageWidth : -pageWidth), 0, maxScrollX),
-    );
+    scrollX.set(clamp(scrollX.get() + pageCount * pageWidth, 0, maxScrollX));
   }
 
   return (
     <View style={[styles.indicators, { left: rulerWidth, width }]}>
       <Animated.View style={[styles.shadow, styles.leftShadow, leftShadowStyle]} />
       <Animated.View style={[styles.shadow, styles.rightShadow, rightShadowStyle]} />
-      <View
-        accessible
-        accessibilityRole="adjustable"
-        aria-label="Scroll columns"
-        aria-valuemin={1}
-        aria-valuemax={columnCount}
-        aria-valuenow={firstColumnNumber}
-        aria-valuetext={`From column ${firstColumnNumber} of ${columnCount}`}
-        accessibilityActions={SCROLL_ACTIONS}
-        onAccessibilityAction={({ nativeEvent }) => scrollByPage(nativeEvent.actionName)}
+      <AdjustableView
+        label="Scroll columns"
+        value={firstColumnNumber}
+        maxValue={columnCount}
+        valueText={`From column ${firstColumnNumber} of ${columnCount}`}
+        onStep={scrollByPages}
         style={styles.track}
       >
         <Animated.View style={[styles.thumb, { width: thumbWidth }, thumbStyle]} />
-      </View>
+      </AdjustableView>
     </View>
   );
 });

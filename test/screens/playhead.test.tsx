@@ -146,3 +146,15 @@ it('gives no haptic tick when that setting is off', async () => {
 
   expect(haptics.playTick).not.toHaveBeenCalled();
 });
+
+it.each([
+  ['increment', '14'],
+  ['decrement', '12'],
+])("steps one frame on a screen reader's %s of the slider", async (actionName, expectedFrame) => {
+  const { advanceTime } = await startPlayback();
+  advanceTime(500);
+
+  fireEvent(screen.getByLabelText('Scrub'), 'accessibilityAction', { nativeEvent: { actionName } });
+
+  expect(screen.getByTestId('playhead-frame')).toHaveTextContent(expectedFrame);
+});
