@@ -42,7 +42,7 @@ function disableBrowserScrollFeatures(): void {
   const style = document.createElement('style');
   style.textContent = [
     // A browser ignores a gesture's `touch-action` inside a scroll view, and takes sideways drags.
-    '[style*="touch-action: pan-y"] > * { touch-action: pan-y }',
+    '[data-testid="grid-viewport"] > * { touch-action: pan-y }',
     // Scroll anchoring would move the grid whenever the keypad's cursor moves.
     '* { overflow-anchor: none }',
   ].join('\n');
