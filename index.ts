@@ -15,7 +15,7 @@ import { HtmlPreview } from '@/services/expo/HtmlPreview';
 import { createHtmlPrinter } from '@/services/expo/htmlPrinter';
 import { setNativeAppearance } from '@/services/expo/nativeAppearance';
 import { openDatabase } from '@/services/expo/openDatabase';
-import { screenReader } from '@/services/expo/screenReader';
+import { createScreenReader } from '@/services/expo/screenReader';
 import { acquireWakeLock } from '@/services/expo/wakeLock';
 
 registerApp({
@@ -31,7 +31,7 @@ registerApp({
   printHtml: createHtmlPrinter(printToFileAsync, FileSystem),
   HtmlPreview,
   haptics,
-  screenReader,
+  screenReader: createScreenReader(),
   addBackButtonListener,
   acquireWakeLock,
   setNativeAppearance,

@@ -10,6 +10,9 @@ import { useMeasuredSize } from './hooks/useMeasuredSize';
 import { useStableCallback } from './hooks/useStableCallback';
 import { OVERVIEW_INSET, TimingOverview } from './TimingOverview';
 
+/** The shortest move of a thumb that is worth drawing, in points. */
+export const MIN_THUMB_MOVE = 0.25;
+
 interface ScrubAreaProps {
   frameCount: number;
   /** Called with the frame under the finger, as it lands and as it moves. */

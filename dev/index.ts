@@ -25,7 +25,7 @@ registerApp({
   printHtml: printHtmlToImages,
   HtmlPreview: IframePreview,
   haptics: { playTick: noop, playLongPress: noop },
-  screenReader: { announceMessage: noop, focusView: noop },
+  screenReader: { isEnabled: () => false, announceMessage: noop, focusView: noop },
   addBackButtonListener: addEscapeKeyListener,
   acquireWakeLock,
   setNativeAppearance: noop,

@@ -132,6 +132,19 @@ test('a hold that began above the viewport repeats its label', async ({ app }) =
   await expect(app.getText('(BG1)')).toBeInViewport();
 });
 
+test('a short hold repeats its label once a fast scroll has stopped', async ({ app }) => {
+  await app.openScene({ columns: [{ exposures: [{ label: 'A7', startFrame: 40, length: 4 }] }] });
+
+  await app.grid.getViewport().evaluate(async ({ firstElementChild: list }) => {
+    for (let rowIndex = 4; rowIndex <= 40; rowIndex += 4) {
+      list.scrollTop = rowIndex * 32;
+      await new Promise(requestAnimationFrame);
+    }
+  });
+
+  await expect(app.getText('(A7)')).toBeInViewport();
+});
+
 test('a sideways drag reaches a column outside the viewport', async ({ app }) => {
   await app.openScene({ columns: times(7, (index) => ({ name: `C${index + 1}` })) });
 

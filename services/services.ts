@@ -51,6 +51,7 @@ export interface Haptics {
 }
 
 export interface ScreenReader {
+  isEnabled: () => boolean;
   announceMessage: (message: string) => void;
   focusView: (view: View) => void;
 }

@@ -18,12 +18,15 @@ export interface ObservableValue<T> extends ReadonlyObservableValue<T> {
  */
 export function createObservableValue<T>(initialValue: T): ObservableValue<T> {
   const holder$ = observable(ObservableHint.opaque<{ value: unknown }>({ value: initialValue }));
+  let currentValue = initialValue;
   return {
     get: () => holder$.get().value as T,
-    peek: () => holder$.peek().value as T,
+    peek: () => currentValue,
     set: (value) => {
-      if (value !== holder$.peek().value) holder$.set(ObservableHint.opaque({ value }));
+      if (value === currentValue) return;
+      currentValue = value;
+      holder$.set(ObservableHint.opaque({ value }));
     },
-    onChange: (listener) => holder$.onChange(() => listener(holder$.peek().value as T)),
+    onChange: (listener) => holder$.onChange(() => listener(currentValue)),
   };
 }

@@ -1,4 +1,3 @@
-import { useValue } from '@legendapp/state/react';
 import { type ReactElement, useState } from 'react';
 import { ScrollView, StyleSheet, Text, View } from 'react-native';
 
@@ -11,6 +10,8 @@ import type { Column, Exposure } from '@/domain/records';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
 import { findExposuresAtFrame } from '@/domain/sheetQueries';
 import type { ReadonlyObservableValue } from '@/state/observableValue';
+
+import { useFrameText } from './useFrameText';
 
 const MIN_TILE_WIDTH = 60;
 const TILE_GAP = 6;
@@ -36,8 +37,8 @@ function getVerticalMargin({ height, lineHeight }: DrawingTileProps['size']): nu
 function ActiveLabels({ column, exposures, frame$, width, size }: DrawingTileProps): ReactElement {
   const { lineHeight, maxFontSize } = size;
   const color = useTheme().getColumnTone(column.colour).text;
-  const labels = useValue(() =>
-    findExposuresAtFrame(exposures, frame$.get())
+  const labels = useFrameText(frame$, (frame) =>
+    findExposuresAtFrame(exposures, frame)
       .map(({ label }) => label)
       .join(' / '),
   );

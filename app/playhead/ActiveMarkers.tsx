@@ -1,10 +1,10 @@
-import { useValue } from '@legendapp/state/react';
 import chunk from 'lodash/chunk';
 import maxBy from 'lodash/maxBy';
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { layOutMarkerBars } from '@/components/grid/markerBars';
+import { useArrayValue } from '@/components/hooks/useArrayValue';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
 import { MarkerChip, OverflowChip } from '@/components/MarkerChip';
 import type { Marker } from '@/domain/records';
@@ -32,13 +32,9 @@ export function ActiveMarkers({
 }): ReactElement {
   const { isShort } = useScreenShape();
   const rowCount = useMemo(() => (isShort ? 1 : countReservedRows(markers)), [isShort, markers]);
-  // Subscribing to the ids renders when the set of markers changes, rather than on every frame.
-  useValue(() =>
-    findMarkersAtFrame(markers, frame$.get())
-      .map(({ id }) => id)
-      .join(),
+  const activeMarkers = sortManualMarkersFirst(
+    useArrayValue(() => findMarkersAtFrame(markers, frame$.get())),
   );
-  const activeMarkers = sortManualMarkersFirst(findMarkersAtFrame(markers, frame$.peek()));
   const shownMarkers = activeMarkers.slice(0, rowCount * CHIPS_PER_ROW);
   const hiddenCount = activeMarkers.length - shownMarkers.length;
   return (

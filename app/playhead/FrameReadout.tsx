@@ -1,4 +1,3 @@
-import { useValue } from '@legendapp/state/react';
 import type { ReactElement } from 'react';
 import { Text, type TextStyle, View } from 'react-native';
 import Animated, { type SharedValue } from 'react-native-reanimated';
@@ -12,6 +11,8 @@ import { MARKER_APPEARANCES } from '@/constants/appearances';
 import { FONT_FAMILIES, RADII, SPACING, TYPOGRAPHY } from '@/constants/tokens';
 import { formatTimecode } from '@/domain/timecode';
 import type { ReadonlyObservableValue } from '@/state/observableValue';
+
+import { useFrameText } from './useFrameText';
 
 const TIMECODE_WIDTH = 138;
 const LENGTH_FONT_SIZE = 13;
@@ -36,7 +37,7 @@ function FrameText({
   frame$: ReadonlyObservableValue<number>;
   formatFrame: (frame: number) => string;
 }): string {
-  return formatFrame(useValue(frame$.get));
+  return useFrameText(frame$, formatFrame);
 }
 
 /** A box of fixed size on the readout's baseline, so that new text lays out nothing else. */
@@ -77,7 +78,7 @@ export function FrameReadout({
       <Text
         allowFontScaling={false}
         numberOfLines={1}
-        style={[styles.text, getTextBox(fontSize, frameWidth)]}
+        style={[styles.text, styles.frame, getTextBox(fontSize, frameWidth)]}
       >
         <Text testID="playhead-frame">
           <FrameText frame$={frame$} formatFrame={String} />
@@ -116,6 +117,7 @@ const useStyles = createStylesHook(({ colours, getPaletteTone }) => ({
     color: colours.strongText,
     pointerEvents: 'none',
   },
+  frame: { left: 0 },
   length: {
     fontFamily: FONT_FAMILIES.mono,
     fontSize: LENGTH_FONT_SIZE,

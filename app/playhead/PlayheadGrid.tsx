@@ -1,10 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import Animated, { type SharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Grid } from '@/components/grid/Grid';
 import { useGridContext } from '@/components/grid/gridContext';
 import type { GridTarget } from '@/components/grid/gridLayout';
 import { useGridController } from '@/components/grid/useGridController';
+import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { createStylesHook } from '@/components/themeContext';
 import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
 import type { FrameRate } from '@/domain/records';
@@ -13,11 +14,11 @@ import type { Player } from '@/state/player';
 
 const ROW_ACTIONS = [{ name: 'activate', label: 'Move the playhead here' }];
 
-function PlayheadRow({ sharedFrame }: { sharedFrame: SharedValue<number> }): ReactElement {
+function PlayheadRow({ player }: { player: Player }): ReactElement {
   const styles = useStyles();
   const { rowCount, rowHeight } = useGridContext().layout;
   const positionStyle = useInterpolatedStyle(
-    sharedFrame,
+    useSharedObservable(player.frame$),
     'translateY',
     [1, rowCount + 1],
     [0, rowCount * rowHeight],
@@ -34,14 +35,13 @@ interface PlayheadGridProps {
   sheet: Sheet;
   fps: FrameRate;
   player: Player;
-  sharedFrame: SharedValue<number>;
 }
 
 /**
  * The grid, following the current frame. While paused it keeps that row in the middle. During
  * playback it scrolls by whole viewports, because rows that moved on every frame could not be read.
  */
-export function PlayheadGrid({ sheet, fps, player, sharedFrame }: PlayheadGridProps): ReactElement {
+export function PlayheadGrid({ sheet, fps, player }: PlayheadGridProps): ReactElement {
   const [isGutterWide, setIsGutterWide] = useState(false);
   const grid = useGridController({
     rowCount: sheet.scene.lengthFrames,
@@ -49,20 +49,20 @@ export function PlayheadGrid({ sheet, fps, player, sharedFrame }: PlayheadGridPr
     isGutterWide,
     bottomInset: 0,
   });
-  const { scrollToOffset, scrollY$, viewportHeight } = grid;
+  const { scrollToOffset, scrollY, viewportHeight } = grid;
   const { rowHeight } = grid.layout;
 
   useEffect(() => {
     function followFrame(frame: number): void {
       const rowTop = (frame - 1) * rowHeight;
-      const viewportY = Math.round(rowTop - scrollY$.peek());
+      const viewportY = Math.round(rowTop - scrollY.offset$.peek());
       const middleRowIndex = Math.max(Math.floor((viewportHeight / rowHeight - 1) / 2), 0);
       if (!player.isPlaying$.peek()) scrollToOffset(rowTop - middleRowIndex * rowHeight);
       else if (viewportY < 0 || viewportY + rowHeight > viewportHeight) scrollToOffset(rowTop);
     }
     followFrame(player.frame$.peek());
     return player.frame$.onChange(followFrame);
-  }, [player, rowHeight, scrollToOffset, scrollY$, viewportHeight]);
+  }, [player, rowHeight, scrollToOffset, scrollY, viewportHeight]);
 
   function handleTap(target: GridTarget): void {
     if (target.area === 'gutter') setIsGutterWide(!isGutterWide);
@@ -77,7 +77,7 @@ export function PlayheadGrid({ sheet, fps, player, sharedFrame }: PlayheadGridPr
       onTap={handleTap}
       rowActions={ROW_ACTIONS}
       onRowAction={player.seekToFrame}
-      rowOverlay={<PlayheadRow sharedFrame={sharedFrame} />}
+      rowOverlay={<PlayheadRow player={player} />}
     />
   );
 }

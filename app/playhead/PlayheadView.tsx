@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
 import { DockedPanel, DockLayout } from '@/components/DockedPanel';
 import { useScreenShape } from '@/components/hooks/useScreenShape';
-import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { useTouchDownValue } from '@/components/hooks/useTouchDownValue';
 import { PillButton } from '@/components/PillButton';
 import { TitleBar } from '@/components/TitleBar';
@@ -30,7 +29,6 @@ export function PlayheadView({
   const { editSheet } = useStores().sheetStore;
   const { isLandscape, isShort } = useScreenShape();
   const { player, beatPulse } = usePlayer({ sheet, project }, initialFrame);
-  const sharedFrame = useSharedObservable(player.frame$);
   const markHandlers = useTouchDownValue(player.frame$.peek, (frame) => {
     void editSheet(
       (currentSheet, createId) => addNumberedMarker(currentSheet, frame, createId),
@@ -61,12 +59,12 @@ export function PlayheadView({
             {drawings}
             {!isLandscape && markers}
           </View>
-          <PlayheadGrid sheet={sheet} fps={project.fps} player={player} sharedFrame={sharedFrame} />
+          <PlayheadGrid sheet={sheet} fps={project.fps} player={player} />
         </View>
         <DockedPanel surface="card">
           {isLandscape && readout}
           {isLandscape && markers}
-          <ScrubSlider sheet={sheet} player={player} sharedFrame={sharedFrame} />
+          <ScrubSlider sheet={sheet} player={player} />
           <TransportButtons sheet={sheet} player={player} />
           <PlaybackOptionsRow lengthFrames={sheet.scene.lengthFrames} player={player} />
         </DockedPanel>

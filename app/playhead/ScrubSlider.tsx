@@ -1,9 +1,10 @@
 import { useValue } from '@legendapp/state/react';
 import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
-import Animated, { type SharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { AdjustableView } from '@/components/AdjustableView';
-import { FrameScrubber } from '@/components/FrameScrubber';
+import { FrameScrubber, MIN_THUMB_MOVE } from '@/components/FrameScrubber';
+import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { createStylesHook } from '@/components/themeContext';
 import { OVERVIEW_INSET } from '@/components/TimingOverview';
 import { useInterpolatedStyle } from '@/components/worklets/animatedStyles';
@@ -14,13 +15,17 @@ import type { Player } from '@/state/player';
 const THUMB_WIDTH = 8;
 
 interface ThumbProps {
-  sharedFrame: SharedValue<number>;
+  player: Player;
   lengthFrames: number;
   laneWidth: number;
 }
 
-function Thumb({ sharedFrame, lengthFrames, laneWidth }: ThumbProps): ReactElement {
+function Thumb({ player, lengthFrames, laneWidth }: ThumbProps): ReactElement {
   const styles = useStyles();
+  const sharedFrame = useSharedObservable(
+    player.frame$,
+    (MIN_THUMB_MOVE * lengthFrames) / laneWidth,
+  );
   const positionStyle = useInterpolatedStyle(
     sharedFrame,
     'translateX',
@@ -52,15 +57,7 @@ function AccessibleSlider({
   );
 }
 
-export function ScrubSlider({
-  sheet,
-  player,
-  sharedFrame,
-}: {
-  sheet: Sheet;
-  player: Player;
-  sharedFrame: SharedValue<number>;
-}): ReactElement {
+export function ScrubSlider({ sheet, player }: { sheet: Sheet; player: Player }): ReactElement {
   const { lengthFrames } = sheet.scene;
   const overview = useMemo(() => computeOverview(sheet, lengthFrames), [lengthFrames, sheet]);
   return (
@@ -70,7 +67,7 @@ export function ScrubSlider({
         trackHeight={40}
         onScrub={player.seekToFrame}
         renderThumb={(laneWidth) => (
-          <Thumb sharedFrame={sharedFrame} lengthFrames={lengthFrames} laneWidth={laneWidth} />
+          <Thumb player={player} lengthFrames={lengthFrames} laneWidth={laneWidth} />
         )}
       />
     </AccessibleSlider>

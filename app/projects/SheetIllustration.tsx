@@ -29,6 +29,7 @@ export function SheetIllustration(): ReactElement {
               label={label}
               mark="inbetween"
               tone={getPaletteTone(colourName)}
+              columnLeft={0}
               columnWidth={COLUMN_WIDTH}
               rowHeight={ROW_HEIGHT}
               top={(firstRowIndex + index * length) * ROW_HEIGHT}

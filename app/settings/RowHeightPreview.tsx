@@ -4,9 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { type ColumnExample, ExampleColumn } from '@/app/guide/ExampleColumn';
 import { GridRow } from '@/components/grid/GridRow';
-import { RulerCells } from '@/components/grid/RulerCells';
+import { Ruler, RulerCells } from '@/components/grid/RulerCells';
 import { createStylesHook } from '@/components/themeContext';
 import { RADII } from '@/constants/tokens';
+import { getLineWeight } from '@/domain/ruling';
 
 const PREVIEW_HEIGHT = 190;
 const RULER_WIDTH = 96;
@@ -41,16 +42,12 @@ export function RowHeightPreview({ rowHeight }: { rowHeight: number }): ReactEle
       <View style={styles.content}>
         <View style={StyleSheet.absoluteFill}>
           {range(1, frameCount + 1).map((frame) => (
-            <GridRow key={frame} frame={frame} fps={24} description="" />
+            <GridRow key={frame} lineWeight={getLineWeight(frame, 24)} />
           ))}
         </View>
-        <RulerCells
-          startFrame={1}
-          endFrame={frameCount}
-          fps={24}
-          width={RULER_WIDTH}
-          rowHeight={rowHeight}
-        />
+        <Ruler width={RULER_WIDTH}>
+          <RulerCells startFrame={1} endFrame={frameCount} fps={24} rowHeight={rowHeight} />
+        </Ruler>
         {COLUMN_EXAMPLES.map((example) => (
           <ExampleColumn
             key={example.colourName}

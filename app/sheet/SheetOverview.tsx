@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { FrameScrubber } from '@/components/FrameScrubber';
+import { FrameScrubber, MIN_THUMB_MOVE } from '@/components/FrameScrubber';
 import type { GridController } from '@/components/grid/useGridController';
 import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { createStylesHook } from '@/components/themeContext';
@@ -25,14 +25,13 @@ function ViewportOutline({
   laneWidth: number;
 }): ReactElement {
   const styles = useStyles();
-  const { layout, scrollY$ } = grid;
-  const scrollY = useSharedObservable(scrollY$);
-
+  const { layout, scrollY } = grid;
   const contentHeight = layout.rowCount * layout.rowHeight;
+  const offset = useSharedObservable(scrollY.offset$, (MIN_THUMB_MOVE * contentHeight) / laneWidth);
   const visibleHeight = Math.min(grid.viewportHeight - grid.bottomInset, contentHeight);
   const visibleWidth = Math.max((laneWidth * visibleHeight) / contentHeight, MIN_VISIBLE_WIDTH);
   const positionStyle = useInterpolatedStyle(
-    scrollY,
+    offset,
     'translateX',
     [0, contentHeight - visibleHeight],
     [0, laneWidth - visibleWidth],

@@ -1,62 +1,57 @@
-import { LegendList } from '@legendapp/list/react-native';
-import { memo, type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
-import { countFrames } from '@/domain/frameRange';
+import { useArrayValue } from '@/components/hooks/useArrayValue';
 
+import { assignBlocksToViews } from './blockPool';
 import { GridBlock } from './GridBlock';
-import { getBlockRange, listBlockEndFrames, ROWS_PER_BLOCK } from './gridLayout';
+import { useGridContext, useGridSheet } from './gridContext';
+import { getBlockRange } from './gridLayout';
 import { RowOverlay } from './RowOverlay';
 import type { GridController } from './useGridController';
 
-/** Rows rendered beyond the viewport: few on opening, and a whole block once the list has scrolled. */
-const INITIAL_OVERSCAN_ROW_COUNT = 3;
+function RecycledBlocks({ viewportHeight }: { viewportHeight: number }): ReactElement[] {
+  const sheet = useGridSheet();
+  const { layout, scrollY } = useGridContext();
+  const { rowCount, rowHeight } = layout;
+  const blockIndexes = useArrayValue(() =>
+    assignBlocksToViews({
+      rowCount,
+      rowHeight,
+      viewportHeight,
+      scrollY: scrollY.offset$.get(),
+      direction: scrollY.direction$.get(),
+    }),
+  );
+  return blockIndexes.map((blockIndex, viewIndex) => (
+    <GridBlock key={viewIndex} sheet={sheet} range={getBlockRange(blockIndex, rowCount)} />
+  ));
+}
 
-interface BlockListProps extends Pick<GridController, 'listRef' | 'bottomInset'> {
-  rowCount: number;
-  rowHeight: number;
+interface BlockListProps {
+  controller: GridController;
   onScroll: (offset: number) => void;
   onMomentumChange: (hasMomentum: boolean) => void;
 }
 
-function renderBlock({ item: endFrame }: { item: number }): ReactElement {
-  return <GridBlock endFrame={endFrame} />;
-}
-
+/** The scrolling rows. Every block's position follows from its index, so nothing is measured. */
 export const BlockList = memo(function BlockList({
-  listRef,
-  rowCount,
-  rowHeight,
-  bottomInset,
+  controller,
   onScroll,
   onMomentumChange,
 }: BlockListProps): ReactElement {
-  const [hasScrolled, setHasScrolled] = useState(false);
-  const blockEndFrames = useMemo(() => listBlockEndFrames(rowCount), [rowCount]);
+  const { listRef, layout, viewportHeight, bottomInset } = controller;
   return (
-    <LegendList
-      key={rowHeight}
+    <ScrollView
       ref={listRef}
-      data={blockEndFrames}
-      renderItem={renderBlock}
-      keyExtractor={String}
-      getFixedItemSize={(endFrame) => countFrames(getBlockRange(endFrame)) * rowHeight}
-      estimatedItemSize={ROWS_PER_BLOCK * rowHeight}
-      drawDistance={(hasScrolled ? ROWS_PER_BLOCK : INITIAL_OVERSCAN_ROW_COUNT) * rowHeight}
-      recycleItems
-      maintainVisibleContentPosition={false}
-      ListHeaderComponent={RowOverlay}
-      ListHeaderComponentStyle={styles.rowOverlay}
-      onScroll={({ nativeEvent }) => {
-        setHasScrolled(true);
-        onScroll(nativeEvent.contentOffset.y);
-      }}
+      scrollEventThrottle={1}
+      onScroll={({ nativeEvent }) => onScroll(nativeEvent.contentOffset.y)}
       onMomentumScrollBegin={() => onMomentumChange(true)}
       onMomentumScrollEnd={() => onMomentumChange(false)}
-      contentContainerStyle={{ paddingBottom: bottomInset }}
-      style={styles.list}
-    />
+      contentContainerStyle={{ height: layout.rowCount * layout.rowHeight + bottomInset }}
+    >
+      <RecycledBlocks viewportHeight={viewportHeight} />
+      <RowOverlay />
+    </ScrollView>
   );
 });
-
-const styles = StyleSheet.create({ list: { flex: 1 }, rowOverlay: { zIndex: 1 } });

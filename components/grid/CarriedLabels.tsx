@@ -1,25 +1,26 @@
-import { useValue } from '@legendapp/state/react';
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
+import { useArrayValue } from '@/components/hooks/useArrayValue';
 import { MarkerChip, OverflowChip } from '@/components/MarkerChip';
 import { createStylesHook, useTheme } from '@/components/themeContext';
 import { FONT_FAMILIES, RADII } from '@/constants/tokens';
-import type { Exposure, Marker } from '@/domain/records';
 import { getColumnExposures } from '@/domain/sheet';
 import { findMarkersAtFrame, findTopExposure } from '@/domain/sheetQueries';
-import type { ReadonlyObservableValue } from '@/state/observableValue';
 
 import { ColumnViewport } from './ColumnViewport';
 import { SPAN_INSET_X } from './ExposureSpan';
 import { fitFontSize, LABEL_METRICS } from './fitFontSize';
 import { useGridContext, useGridSheet } from './gridContext';
 import { getFirstVisibleFrame } from './gridLayout';
+import type { ScrollTracker } from './scrollTracker';
 
 /** Short enough not to cover the label of a row that is half a row below the top. */
 const HEIGHT_RATIO = 0.72;
 /** Leaves the gutter's first length bar visible. */
 const MARKER_INSET = 11;
+/** During a fast scroll, the label of a shorter hold or marker would only flicker. */
+const MIN_LENGTH_DURING_FAST_SCROLL = 24;
 const CARRIED_LABEL_METRICS = { ...LABEL_METRICS, maxFontSize: 12 };
 
 interface CarriedLabelProps {
@@ -58,32 +59,26 @@ const CarriedLabel = memo(function CarriedLabel({
   );
 });
 
-interface CarriedLabelsProps {
-  scrollY$: ReadonlyObservableValue<number>;
+function getMinLength(scrollY: ScrollTracker): number {
+  return scrollY.isFast$.get() ? MIN_LENGTH_DURING_FAST_SCROLL : 1;
 }
 
-function findCarriedLabel(exposures: readonly Exposure[], topFrame: number): string {
-  const exposure = findTopExposure(exposures, topFrame);
-  return exposure && exposure.startFrame < topFrame ? exposure.label : '';
-}
-
-function CarriedLabelRow({
-  scrollY$,
-  height,
-}: CarriedLabelsProps & { height: number }): ReactElement[] {
+function CarriedLabelRow({ height }: { height: number }): ReactElement[] {
   const sheet = useGridSheet();
-  const { layout, renderedColumns } = useGridContext();
-  // Subscribing to one string renders when a label changes, rather than on every row scrolled.
-  const labels = useValue(() => {
-    const topFrame = getFirstVisibleFrame(scrollY$.get(), layout.rowHeight);
-    return renderedColumns
-      .map(({ column }) => findCarriedLabel(getColumnExposures(sheet, column.id), topFrame))
-      .join('\n');
-  }).split('\n');
+  const { layout, renderedColumns, scrollY } = useGridContext();
+  const labels = useArrayValue(() => {
+    const topFrame = getFirstVisibleFrame(scrollY.offset$.get(), layout.rowHeight);
+    const minLength = getMinLength(scrollY);
+    return renderedColumns.map(({ column }) => {
+      const exposure = findTopExposure(getColumnExposures(sheet, column.id), topFrame);
+      const isCarried = exposure && exposure.startFrame < topFrame && exposure.length >= minLength;
+      return isCarried ? exposure.label : null;
+    });
+  });
   return renderedColumns.map(({ column, left }, index) => (
     <CarriedLabel
       key={column.id}
-      label={labels[index] || null}
+      label={labels[index] ?? null}
       colour={column.colour}
       left={left + SPAN_INSET_X}
       width={layout.columnWidth - 2 * SPAN_INSET_X}
@@ -92,20 +87,22 @@ function CarriedLabelRow({
   ));
 }
 
-function CarriedMarker({ scrollY$ }: CarriedLabelsProps): ReactElement | null {
+function CarriedMarker(): ReactElement | null {
   const styles = useStyles();
   const { markers } = useGridSheet();
-  const { rowHeight, gutterWidth } = useGridContext().layout;
+  const { layout, scrollY } = useGridContext();
+  const { rowHeight, gutterWidth } = layout;
 
-  function findCarriedMarkers(): Marker[] {
-    const topFrame = getFirstVisibleFrame(scrollY$.get(), rowHeight);
+  const carriedMarkers = useArrayValue(() => {
+    const topFrame = getFirstVisibleFrame(scrollY.offset$.get(), rowHeight);
     const coveringMarkers = findMarkersAtFrame(markers, topFrame);
     // A marker that starts on the top row has its own chip there.
-    return coveringMarkers.at(-1)?.frame === topFrame ? [] : coveringMarkers;
-  }
-
-  const marker = useValue(() => findCarriedMarkers().at(-1));
-  const otherCount = useValue(() => findCarriedMarkers().length - 1);
+    if (coveringMarkers.at(-1)?.frame === topFrame) return [];
+    const minLength = getMinLength(scrollY);
+    return coveringMarkers.filter(({ length }) => length >= minLength);
+  });
+  const marker = carriedMarkers.at(-1);
+  const otherCount = carriedMarkers.length - 1;
   if (!marker) return null;
   return (
     <View style={[styles.background, styles.marker, { maxWidth: gutterWidth - MARKER_INSET }]}>
@@ -116,15 +113,15 @@ function CarriedMarker({ scrollY$ }: CarriedLabelsProps): ReactElement | null {
 }
 
 /** Labels, in parentheses at the top of the viewport, the holds and markers that began above it. */
-export function CarriedLabels({ scrollY$ }: CarriedLabelsProps): ReactElement {
+export function CarriedLabels(): ReactElement {
   const styles = useStyles();
   const height = Math.round(useGridContext().layout.rowHeight * HEIGHT_RATIO);
   return (
     <View aria-hidden style={[styles.row, { height }]}>
       <ColumnViewport>
-        <CarriedLabelRow scrollY$={scrollY$} height={height} />
+        <CarriedLabelRow height={height} />
       </ColumnViewport>
-      <CarriedMarker scrollY$={scrollY$} />
+      <CarriedMarker />
     </View>
   );
 }

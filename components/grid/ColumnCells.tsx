@@ -63,7 +63,7 @@ export const ColumnCells = memo(function ColumnCells({
   );
 
   return (
-    <View style={[styles.column, { left, width }]}>
+    <>
       {spans.map(({ label, range, mark, startsInOverlap, isPlain }, index) => (
         <ExposureSpan
           key={index}
@@ -71,6 +71,7 @@ export const ColumnCells = memo(function ColumnCells({
           mark={mark}
           tone={tone}
           labelBackgroundColour={startsInOverlap ? colours.grid : undefined}
+          columnLeft={left}
           columnWidth={width}
           rowHeight={rowHeight}
           {...getRangeBounds(intersectRanges(range, blockRange), rowHeight, startFrame)}
@@ -78,23 +79,33 @@ export const ColumnCells = memo(function ColumnCells({
           hasEnd={range.endFrame <= endFrame}
         />
       ))}
-      <PlainLabels labelsByRow={plainLabelsByRow} colour={tone.text} rowHeight={rowHeight} />
-      {faults.map((fault, index) => (
-        <View
-          key={index}
-          style={[
-            styles.outline,
-            styles[fault.type],
-            getRangeBounds(intersectRanges(fault, outlineRange), rowHeight, startFrame),
-          ]}
-        />
-      ))}
-    </View>
+      <PlainLabels
+        labelsByRow={plainLabelsByRow}
+        colour={tone.text}
+        left={left}
+        width={width}
+        rowHeight={rowHeight}
+      />
+      {faults.length > 0 && (
+        <View style={[styles.outlineClip, { left, width }]}>
+          {faults.map((fault, index) => (
+            <View
+              key={index}
+              style={[
+                styles.outline,
+                styles[fault.type],
+                getRangeBounds(intersectRanges(fault, outlineRange), rowHeight, startFrame),
+              ]}
+            />
+          ))}
+        </View>
+      )}
+    </>
   );
 });
 
 const useStyles = createStylesHook(({ getPaletteTone }) => ({
-  column: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
+  outlineClip: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
   outline: {
     position: 'absolute',
     left: SPAN_INSET_X,

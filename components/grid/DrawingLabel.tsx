@@ -64,20 +64,30 @@ export function isPlainLabel(label: string, width: number): boolean {
   );
 }
 
+interface PlainLabelsProps {
+  labelsByRow: readonly string[];
+  colour: string;
+  left: number;
+  width: number;
+  rowHeight: number;
+}
+
 /** Unmarked labels of consecutive rows as one text, which is much cheaper than a text for each. */
 export function PlainLabels({
   labelsByRow,
   colour,
+  left,
+  width,
   rowHeight,
-}: {
-  labelsByRow: readonly string[];
-  colour: string;
-  rowHeight: number;
-}): ReactElement {
+}: PlainLabelsProps): ReactElement {
   return (
     <Text
       allowFontScaling={false}
-      style={[styles.text, styles.plainLabels, { color: colour, lineHeight: rowHeight }]}
+      style={[
+        styles.text,
+        styles.plainLabels,
+        { color: colour, left, width, lineHeight: rowHeight },
+      ]}
     >
       {labelsByRow.join('\n').trimEnd()}
     </Text>
@@ -85,7 +95,12 @@ export function PlainLabels({
 }
 
 const styles = StyleSheet.create({
-  plainLabels: { fontSize: LABEL_METRICS.maxFontSize, textAlign: 'center' },
+  plainLabels: {
+    position: 'absolute',
+    top: 0,
+    fontSize: LABEL_METRICS.maxFontSize,
+    textAlign: 'center',
+  },
   text: {
     fontFamily: FONT_FAMILIES.monoBold,
     lineHeight: LINE_HEIGHT,

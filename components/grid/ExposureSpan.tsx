@@ -23,6 +23,7 @@ interface ExposureSpanProps {
   mark: DrawingMark;
   tone: Tone;
   labelBackgroundColour?: string;
+  columnLeft: number;
   columnWidth: number;
   rowHeight: number;
   /** The bounds of the part of the exposure that lies in this block. */
@@ -63,6 +64,7 @@ export const ExposureSpan = memo(function ExposureSpan({
   mark,
   tone,
   labelBackgroundColour,
+  columnLeft,
   columnWidth,
   rowHeight,
   top,
@@ -71,6 +73,7 @@ export const ExposureSpan = memo(function ExposureSpan({
   hasEnd,
 }: ExposureSpanProps): ReactElement {
   const isBlank = label === BLANK_LABEL;
+  const spanWidth = columnWidth - 2 * SPAN_INSET_X;
   const topInset = hasStart ? SPAN_INSET_Y : 0;
   const spanHeight = height - topInset - (hasEnd ? SPAN_INSET_Y : 0);
   const lineTop = hasStart ? rowHeight - topInset : 0;
@@ -82,7 +85,9 @@ export const ExposureSpan = memo(function ExposureSpan({
         hasStart && styles.roundedTop,
         hasEnd && styles.roundedBottom,
         {
+          left: columnLeft + SPAN_INSET_X,
           top: top + topInset,
+          width: spanWidth,
           height: spanHeight,
           backgroundColor: isBlank ? undefined : tone.tint,
         },
@@ -94,7 +99,7 @@ export const ExposureSpan = memo(function ExposureSpan({
           mark={mark}
           colour={tone.text}
           backgroundColour={labelBackgroundColour}
-          width={columnWidth - 2 * SPAN_INSET_X - 2}
+          width={spanWidth - 2}
           height={rowHeight - 2 * SPAN_INSET_Y}
         />
       )}
@@ -114,7 +119,7 @@ export const ExposureSpan = memo(function ExposureSpan({
 });
 
 const styles = StyleSheet.create({
-  span: { position: 'absolute', left: SPAN_INSET_X, right: SPAN_INSET_X, alignItems: 'center' },
+  span: { position: 'absolute', alignItems: 'center' },
   roundedTop: { borderTopLeftRadius: RADII.exposure, borderTopRightRadius: RADII.exposure },
   roundedBottom: {
     borderBottomLeftRadius: RADII.exposure,

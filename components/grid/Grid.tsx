@@ -43,7 +43,7 @@ const GridBody = memo(function GridBody({
   ...headerHandlers
 }: GridBodyProps): ReactElement {
   const styles = useStyles();
-  const { layout, scrollX, scrollY$, listRef, bottomInset, handleViewportLayout } = controller;
+  const { layout, scrollX, handleViewportLayout } = controller;
   const { gesture, handleScroll, handleMomentumChange } = useGridGesture(
     controller,
     onTap,
@@ -69,16 +69,13 @@ const GridBody = memo(function GridBody({
             style={styles.viewport}
           >
             <BlockList
-              listRef={listRef}
-              rowCount={layout.rowCount}
-              rowHeight={layout.rowHeight}
-              bottomInset={bottomInset}
+              controller={controller}
               onScroll={handleScroll}
               onMomentumChange={handleMomentumChange}
             />
           </View>
         </GestureDetector>
-        <CarriedLabels scrollY$={scrollY$} />
+        <CarriedLabels />
         <OverlayOutlet name="viewportOverlay" />
       </View>
       {layout.maxScrollX > 0 && <ColumnScrollIndicators layout={layout} scrollX={scrollX} />}
@@ -124,7 +121,7 @@ export function Grid({
   onTap,
   ...bodyProps
 }: GridProps): ReactElement {
-  const { layout, scrollX } = bodyProps.controller;
+  const { layout, scrollX, scrollY } = bodyProps.controller;
   const { columns } = sheet;
   const { lengthFrames } = sheet.scene;
   const renderedColumns = useRenderedColumns(columns, bodyProps.controller);
@@ -136,11 +133,22 @@ export function Grid({
       columns,
       layout,
       scrollX,
+      scrollY,
       renderedColumns,
       rowActions,
       onRowAction,
     }),
-    [columns, fps, layout, lengthFrames, onRowAction, renderedColumns, rowActions, scrollX],
+    [
+      columns,
+      fps,
+      layout,
+      lengthFrames,
+      onRowAction,
+      renderedColumns,
+      rowActions,
+      scrollX,
+      scrollY,
+    ],
   );
   return (
     <GridContext value={context}>

@@ -1,85 +1,138 @@
+import { useValue } from '@legendapp/state/react';
+import times from 'lodash/times';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { countFrames } from '@/domain/frameRange';
+import { countFrames, type FrameRange } from '@/domain/frameRange';
+import { getLineWeight } from '@/domain/ruling';
 import { getColumnExposures, type Sheet } from '@/domain/sheet';
+import { createRequiredContext } from '@/state/requiredContext';
 
 import { ColumnCells } from './ColumnCells';
 import { ColumnViewport } from './ColumnViewport';
 import { describeRows } from './describeRows';
-import { useGridContext, useGridSheet } from './gridContext';
-import { getBlockRange } from './gridLayout';
+import { useGridContext } from './gridContext';
+import { getRangeBounds } from './gridLayout';
 import { GridRow } from './GridRow';
-import { GutterCells } from './GutterCells';
+import { Gutter, GutterCells } from './GutterCells';
 import { hasSameRows } from './hasSameRows';
 import { PastEndHatching } from './PastEndHatching';
-import { RulerCells } from './RulerCells';
+import { Ruler, RulerCells } from './RulerCells';
 
-interface BlockRowsProps {
+interface GridBlockProps {
   sheet: Sheet;
-  endFrame: number;
+  range: FrameRange;
 }
 
-function areBlockPropsEqual(previous: BlockRowsProps, next: BlockRowsProps): boolean {
+const [BlockContext, useBlock] = createRequiredContext<GridBlockProps>('BlockContext');
+
+function BlockRows(): ReactElement[] {
+  const { sheet, range } = useBlock();
+  const { fps, scrollY, rowActions, onRowAction } = useGridContext();
+  // Without descriptions, a recycled row renders only if the weight of its line changes.
+  const descriptions = useValue(scrollY.isFast$.get) ? null : describeRows(sheet, fps, range);
+  return times(countFrames(range), (rowIndex) => {
+    const frame = range.startFrame + rowIndex;
+    return (
+      <GridRow
+        key={rowIndex}
+        lineWeight={getLineWeight(frame, fps)}
+        {...(descriptions && {
+          frame,
+          description: descriptions[rowIndex],
+          rowActions,
+          onRowAction,
+        })}
+      />
+    );
+  });
+}
+
+function BlockRuler(): ReactElement {
+  const { fps, layout } = useGridContext();
+  return <RulerCells {...useBlock().range} fps={fps} rowHeight={layout.rowHeight} />;
+}
+
+function BlockHatching(): ReactElement | null {
+  const { range } = useBlock();
+  const { lengthFrames, layout } = useGridContext();
+  const rowCount = Math.min(range.endFrame - lengthFrames, countFrames(range));
+  return rowCount > 0 ? (
+    <PastEndHatching width={layout.width} height={rowCount * layout.rowHeight} />
+  ) : null;
+}
+
+function BlockColumns(): ReactElement[] {
+  const { sheet, range } = useBlock();
+  const { layout, renderedColumns } = useGridContext();
+  return renderedColumns.map(({ column, left }) => (
+    <ColumnCells
+      key={column.id}
+      {...range}
+      column={column}
+      exposures={getColumnExposures(sheet, column.id)}
+      left={left}
+      width={layout.columnWidth}
+      rowHeight={layout.rowHeight}
+    />
+  ));
+}
+
+function BlockMarkers(): ReactElement {
+  const { sheet, range } = useBlock();
+  const { gutterWidth, rowHeight } = useGridContext().layout;
   return (
-    previous.endFrame === next.endFrame &&
-    hasSameRows(previous.sheet, next.sheet, getBlockRange(next.endFrame))
+    <GutterCells {...range} markers={sheet.markers} width={gutterWidth} rowHeight={rowHeight} />
   );
 }
 
-const BlockRows = memo(function BlockRows({ sheet, endFrame }: BlockRowsProps): ReactElement {
-  const { fps, layout, renderedColumns, rowActions, onRowAction } = useGridContext();
-  const { rowHeight } = layout;
-  const range = getBlockRange(endFrame);
-  const rowCount = countFrames(range);
-  const pastEndRowCount = Math.min(range.endFrame - sheet.scene.lengthFrames, rowCount);
-
+/** Its parts read the block from context, so that recycling renders none of these containers. */
+const BlockLayers = memo(function BlockLayers(): ReactElement {
+  const { rulerWidth, gutterWidth } = useGridContext().layout;
   return (
-    <View style={{ height: rowCount * rowHeight }}>
-      {describeRows(sheet, fps, range).map((description, rowIndex) => (
-        <GridRow
-          key={rowIndex}
-          frame={range.startFrame + rowIndex}
-          fps={fps}
-          description={description}
-          rowActions={rowActions}
-          onRowAction={onRowAction}
-        />
-      ))}
+    <>
+      <BlockRows />
       <View aria-hidden style={styles.cells}>
-        <RulerCells {...range} fps={fps} width={layout.rulerWidth} rowHeight={rowHeight} />
-        {pastEndRowCount > 0 && (
-          <PastEndHatching width={layout.width} height={pastEndRowCount * rowHeight} />
-        )}
+        <Ruler width={rulerWidth}>
+          <BlockRuler />
+        </Ruler>
+        <BlockHatching />
         <ColumnViewport>
-          {renderedColumns.map(({ column, left }) => (
-            <ColumnCells
-              key={column.id}
-              {...range}
-              column={column}
-              exposures={getColumnExposures(sheet, column.id)}
-              left={left}
-              width={layout.columnWidth}
-              rowHeight={rowHeight}
-            />
-          ))}
+          <BlockColumns />
         </ColumnViewport>
-        <GutterCells
-          {...range}
-          markers={sheet.markers}
-          width={layout.gutterWidth}
-          rowHeight={rowHeight}
-        />
+        <Gutter width={gutterWidth}>
+          <BlockMarkers />
+        </Gutter>
       </View>
+    </>
+  );
+});
+
+function areBlockPropsEqual(previous: GridBlockProps, next: GridBlockProps): boolean {
+  return (
+    previous.range.startFrame === next.range.startFrame &&
+    previous.range.endFrame === next.range.endFrame &&
+    hasSameRows(previous.sheet, next.sheet, next.range)
+  );
+}
+
+/** Consecutive rows of the grid, positioned in the scrolling content. */
+export const GridBlock = memo(function GridBlock(props: GridBlockProps): ReactElement {
+  const { rowHeight } = useGridContext().layout;
+  return (
+    <View
+      testID="grid-block"
+      collapsable={false}
+      style={[styles.block, getRangeBounds(props.range, rowHeight)]}
+    >
+      <BlockContext value={props}>
+        <BlockLayers />
+      </BlockContext>
     </View>
   );
 }, areBlockPropsEqual);
 
-/** One item of the grid's list: the rows of the block that ends on `endFrame`. */
-export function GridBlock({ endFrame }: { endFrame: number }): ReactElement {
-  return <BlockRows sheet={useGridSheet()} endFrame={endFrame} />;
-}
-
 const styles = StyleSheet.create({
+  block: { position: 'absolute', left: 0, right: 0 },
   cells: { position: 'absolute', inset: 0, pointerEvents: 'none' },
 });

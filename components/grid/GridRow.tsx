@@ -2,24 +2,28 @@ import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createStylesHook } from '@/components/themeContext';
-import { getLineWeight } from '@/domain/ruling';
+import type { LineWeight } from '@/domain/ruling';
 
 import type { GridContextValue } from './gridContext';
 
-interface GridRowProps extends Pick<GridContextValue, 'fps' | 'rowActions' | 'onRowAction'> {
-  frame: number;
-  description: string;
+interface GridRowProps extends Pick<GridContextValue, 'rowActions' | 'onRowAction'> {
+  lineWeight: LineWeight;
+  /** Omitted for a row that is only a line. */
+  frame?: number;
+  description?: string;
 }
 
 /** The line under a frame, and the one accessible element that stands for its whole row. */
 export const GridRow = memo(function GridRow({
+  lineWeight,
   frame,
-  fps,
   description,
   rowActions,
   onRowAction,
 }: GridRowProps): ReactElement {
   const styles = useStyles();
+  const style = [styles.row, styles[lineWeight]];
+  if (frame === undefined) return <View style={style} />;
   return (
     <View
       accessible
@@ -27,7 +31,7 @@ export const GridRow = memo(function GridRow({
       aria-label={description}
       accessibilityActions={rowActions}
       onAccessibilityAction={({ nativeEvent }) => onRowAction?.(frame, nativeEvent.actionName)}
-      style={[styles.row, styles[getLineWeight(frame, fps)]]}
+      style={style}
     />
   );
 });

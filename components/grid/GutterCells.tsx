@@ -1,5 +1,5 @@
 import groupBy from 'lodash/groupBy';
-import { memo, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { MarkerChip, OverflowChip } from '@/components/MarkerChip';
@@ -17,6 +17,11 @@ const BAR_PITCH = 4;
 const BAR_END_MARGIN = 4;
 const MIN_TWO_LINE_WIDTH = 160;
 const MIN_TWO_LINE_ROW_HEIGHT = 32;
+
+/** The strip at the right of the rows, which holds and clips `GutterCells`. */
+export function Gutter({ width, children }: PropsWithChildren<{ width: number }>): ReactElement {
+  return <View style={[useStyles().gutter, { width }]}>{children}</View>;
+}
 
 interface GutterCellsProps extends FrameRange {
   markers: readonly Marker[];
@@ -82,10 +87,10 @@ export const GutterCells = memo(function GutterCells({
   }
 
   return (
-    <View style={[styles.gutter, { width }]}>
+    <>
       {bars.map(renderBar)}
       {markerRows.map(renderChips)}
-    </View>
+    </>
   );
 });
 

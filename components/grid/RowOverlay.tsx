@@ -18,32 +18,29 @@ export function RowOverlay(): ReactElement {
   const { getPaletteTone } = useTheme();
   const { lengthFrames, layout } = useGridContext();
   return (
-    <View style={styles.origin}>
-      <View aria-hidden style={[styles.layer, { height: layout.rowCount * layout.rowHeight }]}>
-        {layout.rowCount > lengthFrames && (
-          <View style={[styles.endLine, { top: lengthFrames * layout.rowHeight - 2 }]}>
-            <View style={styles.endBadge}>
-              <AppText
-                variant="caption"
-                colour={getPaletteTone('red').onSolid}
-                allowFontScaling={false}
-              >
-                Scene ends
-              </AppText>
-            </View>
+    <View aria-hidden style={[styles.layer, { height: layout.rowCount * layout.rowHeight }]}>
+      {layout.rowCount > lengthFrames && (
+        <View style={[styles.endLine, { top: lengthFrames * layout.rowHeight - 2 }]}>
+          <View style={styles.endBadge}>
+            <AppText
+              variant="caption"
+              colour={getPaletteTone('red').onSolid}
+              allowFontScaling={false}
+            >
+              Scene ends
+            </AppText>
           </View>
-        )}
-        <OverlayOutlet name="rowOverlay" />
-        <ColumnViewport>
-          <OverlayOutlet name="columnOverlay" />
-        </ColumnViewport>
-      </View>
+        </View>
+      )}
+      <OverlayOutlet name="rowOverlay" />
+      <ColumnViewport>
+        <OverlayOutlet name="columnOverlay" />
+      </ColumnViewport>
     </View>
   );
 }
 
 const useStyles = createStylesHook(({ getPaletteTone }) => ({
-  origin: { zIndex: 1 },
   layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },
   endLine: {
     position: 'absolute',

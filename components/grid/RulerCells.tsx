@@ -1,5 +1,5 @@
 import range from 'lodash/range';
-import { memo, type ReactElement } from 'react';
+import { memo, type PropsWithChildren, type ReactElement } from 'react';
 import { Text, type TextStyle, View } from 'react-native';
 
 import { createStylesHook } from '@/components/themeContext';
@@ -9,9 +9,13 @@ import { formatTimecode } from '@/domain/timecode';
 
 const TIMECODE_WIDTH = 70;
 
+/** The shaded strip at the left of the rows, which holds `RulerCells`. */
+export function Ruler({ width, children }: PropsWithChildren<{ width: number }>): ReactElement {
+  return <View style={[useStyles().ruler, { width }]}>{children}</View>;
+}
+
 interface RulerCellsProps extends FrameRange {
   fps: number;
-  width: number;
   rowHeight: number;
 }
 
@@ -23,7 +27,6 @@ export const RulerCells = memo(function RulerCells({
   startFrame,
   endFrame,
   fps,
-  width,
   rowHeight,
 }: RulerCellsProps): ReactElement {
   const styles = useStyles();
@@ -42,13 +45,13 @@ export const RulerCells = memo(function RulerCells({
   }
 
   return (
-    <View style={[styles.ruler, { width }]}>
+    <>
       {renderLines(frames.map(String), styles.frameNumbers)}
       {renderLines(
         frames.map((frame) => formatTimecode(frame, fps)),
         styles.timecodes,
       )}
-    </View>
+    </>
   );
 });
 

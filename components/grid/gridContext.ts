@@ -8,6 +8,7 @@ import type { Sheet } from '@/domain/sheet';
 import { createRequiredContext } from '@/state/requiredContext';
 
 import type { GridLayout } from './gridLayout';
+import type { ScrollTracker } from './scrollTracker';
 
 /** What a screen reader can do with a row. */
 export interface RowAction {
@@ -21,6 +22,7 @@ export interface GridContextValue {
   columns: readonly Column[];
   layout: GridLayout;
   scrollX: SharedValue<number>;
+  scrollY: ScrollTracker;
   /** The columns in or near the viewport. The others are not rendered. */
   renderedColumns: readonly { column: Column; left: number }[];
   rowActions?: readonly RowAction[];

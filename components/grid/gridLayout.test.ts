@@ -1,4 +1,4 @@
-import { computeGridLayout, findGridTarget, getBlockRange, listBlockEndFrames } from './gridLayout';
+import { computeGridLayout, findGridTarget, getBlockRange } from './gridLayout';
 
 const createLayout = (dimensions) =>
   computeGridLayout({
@@ -43,7 +43,7 @@ it('resolves nothing below the last row', () => {
 });
 
 it('ends the last block on the last row', () => {
-  expect(listBlockEndFrames(14).map(getBlockRange)).toEqual([
+  expect([0, 1].map((blockIndex) => getBlockRange(blockIndex, 14))).toEqual([
     { startFrame: 1, endFrame: 12 },
     { startFrame: 13, endFrame: 14 },
   ]);

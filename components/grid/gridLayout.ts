@@ -1,9 +1,8 @@
 import clamp from 'lodash/clamp';
-import range from 'lodash/range';
 
 import { countFrames, type FrameRange } from '@/domain/frameRange';
 
-/** Rows per list item. One item per row draws a fifth as many frames per second while scrolling. */
+/** Rows that are rendered and recycled together. Recycling each row draws a fifth as many frames per second while scrolling. */
 export const ROWS_PER_BLOCK = 12;
 export const GRID_HEADER_HEIGHT = 46;
 
@@ -74,13 +73,9 @@ export function computeGridLayout(dimensions: GridDimensions): GridLayout {
   };
 }
 
-/** Identifies each block by its last frame, which also determines its height. */
-export function listBlockEndFrames(rowCount: number): number[] {
-  return [...range(ROWS_PER_BLOCK, rowCount, ROWS_PER_BLOCK), rowCount];
-}
-
-export function getBlockRange(endFrame: number): FrameRange {
-  return { startFrame: endFrame - ((endFrame - 1) % ROWS_PER_BLOCK), endFrame };
+export function getBlockRange(blockIndex: number, rowCount: number): FrameRange {
+  const startFrame = blockIndex * ROWS_PER_BLOCK + 1;
+  return { startFrame, endFrame: Math.min(startFrame + ROWS_PER_BLOCK - 1, rowCount) };
 }
 
 /** Returns the position of the rows of `frameRange`, relative to the top of `originFrame`. */

@@ -60,7 +60,7 @@ export function useGridController({
   );
   const scrollX = useSharedValue(0);
   const uncoveredHeight = viewportHeight - bottomInset;
-  const { listRef, scrollY$, handleScroll, scrollToOffset } = useListScroll(
+  const { listRef, scrollY, handleScroll, scrollToOffset } = useListScroll(
     rowCount * rowHeight - uncoveredHeight,
   );
 
@@ -69,11 +69,11 @@ export function useGridController({
   }, [layout.maxScrollX, scrollX]);
 
   const findTarget = useStableCallback((point: { x: number; y: number }) =>
-    findGridTarget(layout, point, { x: scrollX.get(), y: scrollY$.peek() }),
+    findGridTarget(layout, point, { x: scrollX.get(), y: scrollY.offset$.peek() }),
   );
 
   const getTopFrame = useStableCallback(() =>
-    clamp(getFirstVisibleFrame(scrollY$.peek(), rowHeight), 1, rowCount),
+    clamp(getFirstVisibleFrame(scrollY.offset$.peek(), rowHeight), 1, rowCount),
   );
 
   const scrollToFrame = useStableCallback((frame: number) =>
@@ -85,7 +85,11 @@ export function useGridController({
       const margin = clamp((uncoveredHeight - rowHeight) / 2, 0, contextRowCount * rowHeight);
       const rowTop = (frame - 1) * rowHeight;
       scrollToOffset(
-        clamp(scrollY$.peek(), rowTop + rowHeight + margin - uncoveredHeight, rowTop - margin),
+        clamp(
+          scrollY.offset$.peek(),
+          rowTop + rowHeight + margin - uncoveredHeight,
+          rowTop - margin,
+        ),
       );
     },
   );
@@ -107,7 +111,7 @@ export function useGridController({
       bottomInset,
       viewportHeight,
       scrollX,
-      scrollY$,
+      scrollY,
       listRef,
       handleViewportLayout,
       handleScroll,
@@ -123,7 +127,7 @@ export function useGridController({
       bottomInset,
       viewportHeight,
       scrollX,
-      scrollY$,
+      scrollY,
       listRef,
       handleViewportLayout,
       handleScroll,

@@ -1,51 +1,54 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { type RefObject, useEffect, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { useStableCallback } from '@/components/hooks/useStableCallback';
-import { createObservableValue, type ReadonlyObservableValue } from '@/state/observableValue';
+import { useServices } from '@/state/contexts';
 
-const SCROLL_RETRY_DELAY_MS = 50;
+import { createScrollTracker, type ScrollTracker } from './scrollTracker';
+
+const SCROLL_EVENT_TIMEOUT_MS = 50;
 
 /** Every function has a constant identity. */
 export interface ListScroll {
-  listRef: RefObject<LegendListRef | null>;
+  listRef: RefObject<ScrollView | null>;
   /** Takes a requested offset at once, because the scroll event arrives a frame later. */
-  scrollY$: ReadonlyObservableValue<number>;
+  scrollY: ScrollTracker;
   handleScroll: (offset: number) => void;
   scrollToOffset: (offset: number) => void;
 }
 
 /** Tracks and sets the vertical offset of a list that can scroll as far as `maxOffset`. */
 export function useListScroll(maxOffset: number): ListScroll {
-  const listRef = useRef<LegendListRef>(null);
-  const [scrollY$] = useState(() => createObservableValue(0));
+  const services = useServices();
+  const listRef = useRef<ScrollView>(null);
+  const [scrollY] = useState(() => createScrollTracker(services));
   const reportedOffsetRef = useRef(0);
   const pendingRef = useRef<{ offset: number; timeoutId: ReturnType<typeof setTimeout> }>(null);
 
-  const cancelRetry = useStableCallback(() => clearTimeout(pendingRef.current?.timeoutId));
-  useEffect(() => cancelRetry, [cancelRetry]);
+  const cancelTimeout = useStableCallback(() => clearTimeout(pendingRef.current?.timeoutId));
+  useEffect(() => cancelTimeout, [cancelTimeout]);
 
   const handleScroll = useStableCallback((offset: number) => {
-    if (pendingRef.current && Math.abs(offset - pendingRef.current.offset) <= 1) cancelRetry();
+    if (pendingRef.current && Math.abs(offset - pendingRef.current.offset) <= 1) cancelTimeout();
     reportedOffsetRef.current = offset;
-    scrollY$.set(offset);
+    scrollY.recordOffset(offset);
   });
+
+  /** Calls `onTimeout` if no scroll event reports `offset`. */
+  function sendScrollCommand(offset: number, onTimeout: () => void): void {
+    cancelTimeout();
+    pendingRef.current = { offset, timeoutId: setTimeout(onTimeout, SCROLL_EVENT_TIMEOUT_MS) };
+    listRef.current?.scrollTo({ y: offset, animated: false });
+  }
 
   const scrollToOffset = useStableCallback((requestedOffset: number) => {
     const offset = Math.max(Math.min(requestedOffset, maxOffset), 0);
-    if (offset === scrollY$.peek()) return;
-    const sendScrollCommand = (): void =>
-      void listRef.current?.scrollToOffset({ offset, animated: false });
+    if (offset === scrollY.offset$.peek()) return;
+    const restoreReportedOffset = (): void => scrollY.recordOffset(reportedOffsetRef.current);
+    scrollY.recordOffset(offset);
     // On a phone the command can overtake a pending resize and be clamped, without any event.
-    const retryScroll = (): void => {
-      scrollY$.set(reportedOffsetRef.current);
-      sendScrollCommand();
-    };
-    cancelRetry();
-    pendingRef.current = { offset, timeoutId: setTimeout(retryScroll, SCROLL_RETRY_DELAY_MS) };
-    scrollY$.set(offset);
-    sendScrollCommand();
+    sendScrollCommand(offset, () => sendScrollCommand(offset, restoreReportedOffset));
   });
 
-  return { listRef, scrollY$, handleScroll, scrollToOffset };
+  return { listRef, scrollY, handleScroll, scrollToOffset };
 }

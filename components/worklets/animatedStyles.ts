@@ -21,10 +21,8 @@ export function useInterpolatedStyle(
 ): AnimatedViewStyle {
   return useAnimatedStyle<ViewStyle>(() => {
     const value = interpolate(source.get(), inputRange, outputRange, 'clamp');
-    // Reanimated skips an unchanged style, so rounding saves the moves that are too small to see.
-    const offset = Math.round(value * 4) / 4;
-    if (property === 'translateX') return { transform: [{ translateX: offset }] };
-    if (property === 'translateY') return { transform: [{ translateY: offset }] };
+    if (property === 'translateX') return { transform: [{ translateX: value }] };
+    if (property === 'translateY') return { transform: [{ translateY: value }] };
     if (property === 'scale') return { transform: [{ scale: value }] };
     return { opacity: value };
   });

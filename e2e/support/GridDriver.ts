@@ -50,7 +50,7 @@ export class GridDriver {
       .first()
       .boundingBox();
     await this.getViewport().evaluate(
-      (viewport, offset) => viewport.firstElementChild.scrollTo(0, offset),
+      (viewport, offset) => viewport.firstElementChild.scroll(0, offset),
       (frame - 1) * Math.round(height),
     );
     await expect(this.getRow(frame)).toBeInViewport();

@@ -51,7 +51,7 @@ export async function createFakeServices(projects: readonly ProjectContents[] = 
     filePicker: { pickFile: jest.fn().mockResolvedValue(null) },
     ...createFakeExportServices(),
     haptics: { playTick: jest.fn(), playLongPress: jest.fn() },
-    screenReader: { announceMessage: jest.fn(), focusView: jest.fn() },
+    screenReader: { isEnabled: () => false, announceMessage: jest.fn(), focusView: jest.fn() },
     ...createFakeBackButton(),
     acquireWakeLock: jest.fn(() => jest.fn()),
     setNativeAppearance: jest.fn(),

@@ -1,0 +1,53 @@
+import debounce from 'lodash/debounce';
+
+import type { Services } from '@/services/services';
+import { createObservableValue, type ReadonlyObservableValue } from '@/state/observableValue';
+
+/** About 60 rows a second, at which text cannot be read. */
+const FAST_POINTS_PER_MS = 2;
+/** A longer interval between two offsets separates two scrolls. */
+const SCROLL_END_TIMEOUT_MS = 120;
+/** A phone reports a requested offset rounded to pixels, which is not a change of direction. */
+const MIN_DIRECTION_DISTANCE = 1;
+
+/** Null until the first scroll. */
+export type ScrollDirection = 'up' | 'down' | null;
+
+export interface ScrollTracker {
+  offset$: ReadonlyObservableValue<number>;
+  direction$: ReadonlyObservableValue<ScrollDirection>;
+  /**
+   * True during a continuous fast scroll, when the grid omits row descriptions and short-lived
+   * labels. False after a single jump, and whenever a screen reader is on.
+   */
+  isFast$: ReadonlyObservableValue<boolean>;
+  recordOffset: (offset: number) => void;
+}
+
+export function createScrollTracker({
+  clock,
+  screenReader,
+}: Pick<Services, 'clock' | 'screenReader'>): ScrollTracker {
+  const offset$ = createObservableValue(0);
+  const direction$ = createObservableValue<ScrollDirection>(null);
+  const isFast$ = createObservableValue(false);
+  const scheduleScrollEnd = debounce(() => isFast$.set(false), SCROLL_END_TIMEOUT_MS);
+  let previousTime = -Infinity;
+
+  function recordOffset(offset: number): void {
+    const distance = Math.abs(offset - offset$.peek());
+    if (distance === 0) return;
+    const time = clock.getMonotonicTime();
+    const elapsedMs = time - previousTime;
+    previousTime = time;
+    const isFast = elapsedMs < SCROLL_END_TIMEOUT_MS && distance > FAST_POINTS_PER_MS * elapsedMs;
+    if (isFast && !screenReader.isEnabled()) {
+      isFast$.set(true);
+      scheduleScrollEnd();
+    }
+    if (distance >= MIN_DIRECTION_DISTANCE) direction$.set(offset > offset$.peek() ? 'down' : 'up');
+    offset$.set(offset);
+  }
+
+  return { offset$, direction$, isFast$, recordOffset };
+}
