@@ -65,3 +65,11 @@ it('waits for a pending write when its connection is opened again, as Retry does
   expect(database.isInTransaction()).toBe(false);
   expect(await reopenedRepository.listAll('projects')).toEqual([project]);
 });
+
+it('rejects a later write once its connection has been opened again', async () => {
+  const { repository, database } = await createFakeServices();
+
+  await openRepository(database);
+
+  await expect(insertProject(repository, createProject())).rejects.toThrow('reopened');
+});

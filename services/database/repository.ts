@@ -2,7 +2,7 @@ import chunk from 'lodash/chunk';
 
 import { memoizeByReference } from '@/domain/memoizeByReference';
 import type { ChildTableName, RecordByTable, TableName } from '@/domain/records';
-import { createSerialQueue, type SerialQueue } from '@/services/serialQueue';
+import { createSerialQueue } from '@/services/serialQueue';
 
 import { migrateDatabase } from './migrations';
 import type { SqlDriver } from './sqlDriver';
@@ -41,7 +41,10 @@ export interface Repository {
 }
 
 /** Retry after a crash opens a second repository on a connection that may still be writing. */
-const getConnectionQueue = memoizeByReference<SqlDriver, SerialQueue>(createSerialQueue);
+const getConnectionState = memoizeByReference((_driver: SqlDriver) => ({
+  enqueueTask: createSerialQueue(),
+  latestRepositoryId: 0,
+}));
 
 async function prepareDatabase(driver: SqlDriver): Promise<void> {
   await driver.executeScript('PRAGMA foreign_keys = ON');
@@ -52,9 +55,14 @@ async function prepareDatabase(driver: SqlDriver): Promise<void> {
   await driver.executeScript('PRAGMA cache_size = -32768');
 }
 
-/** Migrates the database behind `driver` and returns a repository that serialises access to it. */
+/**
+ * Migrates the database behind `driver` and returns a repository that serialises access to it. An
+ * earlier repository on `driver` can no longer write, which would make this one's reads stale.
+ */
 export async function openRepository(driver: SqlDriver): Promise<Repository> {
-  const enqueueTask = getConnectionQueue(driver);
+  const connectionState = getConnectionState(driver);
+  connectionState.latestRepositoryId += 1;
+  const { enqueueTask, latestRepositoryId: repositoryId } = connectionState;
   await enqueueTask(() => prepareDatabase(driver));
 
   async function readRecords<T>(sql: string, parameters: readonly string[]): Promise<T[]> {
@@ -84,6 +92,10 @@ export async function openRepository(driver: SqlDriver): Promise<Repository> {
     listAll: (table) => readRecords(buildSelectAllSql(table), []),
     listByParentIds: (table, parentIds) =>
       readRecords(buildSelectByParentSql(table), [JSON.stringify(parentIds)]),
-    runTransaction: (task) => enqueueTask(() => runInTransaction(driver, () => task(writer))),
+    runTransaction: async (task) => {
+      if (repositoryId !== connectionState.latestRepositoryId)
+        throw new Error(`Repository ${repositoryId} cannot write after its driver was reopened`);
+      await enqueueTask(() => runInTransaction(driver, () => task(writer)));
+    },
   };
 }
