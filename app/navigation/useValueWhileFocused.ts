@@ -1,9 +1,23 @@
-import { useValue } from '@legendapp/state/react';
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import type { ReadonlyObservableValue } from '@/state/observableValue';
 
-/** Like `useValue`, but a screen that is covered by another does not re-render on changes. */
+/** Like `useValue`, but a screen that is covered by another renders a change only on its return. */
 export function useValueWhileFocused<T>(source$: ReadonlyObservableValue<T>): T {
-  return useValue(useIsFocused() ? source$.get : source$.peek);
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notifyReact: () => void) => {
+      const removeFocusListener = navigation.addListener('focus', notifyReact);
+      const removeChangeListener = source$.onChange(() => {
+        if (navigation.isFocused()) notifyReact();
+      });
+      return () => {
+        removeFocusListener();
+        removeChangeListener();
+      };
+    },
+    [navigation, source$],
+  );
+  return useSyncExternalStore(subscribe, source$.peek);
 }

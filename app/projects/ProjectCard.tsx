@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -23,6 +24,8 @@ export function ProjectCard({ project, sceneCount, ...handlers }: ProjectCardPro
   const { accent } = useTheme();
   const { clock } = useServices();
   const { isNarrow } = useScreenShape();
+  // Renders on each return to the screen, which refreshes the relative time.
+  useIsFocused();
   const details = [
     formatCount(sceneCount, 'scene'),
     `edited ${formatRelativeTime(project.updatedAt, clock.getDate())}`,

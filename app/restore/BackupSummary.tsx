@@ -1,5 +1,5 @@
 import sumBy from 'lodash/sumBy';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -14,7 +14,7 @@ import type { Backup } from '@/domain/backup/backupFormat';
 import { formatCount, formatInteger } from '@/domain/text';
 import { formatDateTime } from '@/helpers/formatDates';
 
-export function BackupSummary({
+export const BackupSummary = memo(function BackupSummary({
   backup: { projects, exportedAt },
 }: {
   backup: Backup;
@@ -68,6 +68,6 @@ export function BackupSummary({
       )}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ header: { paddingBottom: SPACING.md } });

@@ -1,5 +1,5 @@
 import { useValue } from '@legendapp/state/react';
-import { type ReactElement, useReducer, useState } from 'react';
+import { memo, type ReactElement, useReducer, useState } from 'react';
 
 import type { SheetHighlight } from '@/app/navigation/routes';
 import type { OpenSheet } from '@/app/navigation/SheetLoader';
@@ -43,7 +43,7 @@ function countRows(sheet: Sheet, cursorFrame = 0): number {
     : lastFrame;
 }
 
-export function SheetEditor({
+export const SheetEditor = memo(function SheetEditor({
   sheet,
   project,
   highlight,
@@ -132,4 +132,4 @@ export function SheetEditor({
       )}
     </>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -18,7 +18,7 @@ const TIPS = [
 ];
 
 /** Explains the Sheet's three main inputs until the user dismisses it. */
-export function SheetHint(): ReactElement | null {
+export const SheetHint = memo(function SheetHint(): ReactElement | null {
   const styles = useStyles();
   const { accent } = useTheme();
   const { settingsStore } = useStores();
@@ -48,7 +48,7 @@ export function SheetHint(): ReactElement | null {
       </Card>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ shadows }) => ({
   area: {

@@ -1,3 +1,4 @@
+import { useValue } from '@legendapp/state/react';
 import { memo, type ReactElement } from 'react';
 import { Text, View } from 'react-native';
 
@@ -113,9 +114,12 @@ function CarriedMarker(): ReactElement | null {
 }
 
 /** Labels, in parentheses at the top of the viewport, the holds and markers that began above it. */
-export function CarriedLabels(): ReactElement {
+export const CarriedLabels = memo(function CarriedLabels(): ReactElement | null {
   const styles = useStyles();
-  const height = Math.round(useGridContext().layout.rowHeight * HEIGHT_RATIO);
+  const { layout, scrollY } = useGridContext();
+  const hasScrolled = useValue(() => scrollY.direction$.get() !== null);
+  if (!hasScrolled) return null;
+  const height = Math.round(layout.rowHeight * HEIGHT_RATIO);
   return (
     <View aria-hidden style={[styles.row, { height }]}>
       <ColumnViewport>
@@ -124,7 +128,7 @@ export function CarriedLabels(): ReactElement {
       <CarriedMarker />
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colours }) => ({
   row: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

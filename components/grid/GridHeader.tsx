@@ -66,7 +66,7 @@ const ColumnHeader = memo(function ColumnHeader({
   );
 });
 
-export function GridHeader({
+export const GridHeader = memo(function GridHeader({
   onAddColumn,
   onPressColumn,
   onAddMarker,
@@ -121,7 +121,7 @@ export function GridHeader({
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ colours }) => ({
   header: {

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { memo, type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
@@ -13,7 +13,7 @@ export function OverlayOutlet({ name }: { name: keyof GridOverlays }): ReactNode
 }
 
 /** A layer that scrolls with the rows and covers all of them. Its origin is the top of frame 1. */
-export function RowOverlay(): ReactElement {
+export const RowOverlay = memo(function RowOverlay(): ReactElement {
   const styles = useStyles();
   const { getPaletteTone } = useTheme();
   const { lengthFrames, layout } = useGridContext();
@@ -38,7 +38,7 @@ export function RowOverlay(): ReactElement {
       </ColumnViewport>
     </View>
   );
-}
+});
 
 const useStyles = createStylesHook(({ getPaletteTone }) => ({
   layer: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'none' },

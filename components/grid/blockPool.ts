@@ -31,8 +31,7 @@ export function assignBlocksToViews({
 }: PoolOptions): number[] {
   const blockCount = Math.ceil(rowCount / ROWS_PER_BLOCK);
   const blockHeight = ROWS_PER_BLOCK * rowHeight;
-  if (!direction && scrollY === 0)
-    return range(Math.min(Math.ceil(viewportHeight / blockHeight), blockCount));
+  if (!direction) return range(Math.min(Math.ceil(viewportHeight / blockHeight), blockCount));
 
   const trailingHeight = TRAILING_ROW_COUNT * rowHeight;
   const coveredHeight = viewportHeight + trailingHeight;

@@ -45,7 +45,8 @@ export function createScrollTracker({
       isFast$.set(true);
       scheduleScrollEnd();
     }
-    if (distance >= MIN_DIRECTION_DISTANCE) direction$.set(offset > offset$.peek() ? 'down' : 'up');
+    if (distance >= MIN_DIRECTION_DISTANCE || !direction$.peek())
+      direction$.set(offset > offset$.peek() ? 'down' : 'up');
     offset$.set(offset);
   }
 
