@@ -2,7 +2,6 @@ import '@expo/metro-runtime';
 
 import { registerApp } from '@/app/registerApp';
 import { clock } from '@/services/expo/clock';
-import { openDatabase } from '@/services/expo/openDatabase';
 import { acquireWakeLock } from '@/services/expo/wakeLock';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
@@ -14,11 +13,12 @@ import { printHtmlToImages } from './browserPrinter';
 import { addEscapeKeyListener } from './escapeKey';
 import { IframePreview } from './IframePreview';
 import { emulateNativeTouchBehaviour } from './nativeTouchBehaviour';
+import { openBrowserDatabase } from './openBrowserDatabase';
 
 emulateNativeTouchBehaviour();
 
 registerApp({
-  openDatabase,
+  openDatabase: openBrowserDatabase,
   settingsStorage: AsyncStorage,
   filePicker: browserFilePicker,
   fileExporter: browserFileExporter,
