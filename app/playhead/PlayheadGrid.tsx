@@ -49,20 +49,20 @@ export function PlayheadGrid({ sheet, fps, player }: PlayheadGridProps): ReactEl
     isGutterWide,
     bottomInset: 0,
   });
-  const { scrollToOffset, scrollY, viewportHeight } = grid;
+  const { scrollToOffset, scrollTracker, viewportHeight } = grid;
   const { rowHeight } = grid.layout;
 
   useEffect(() => {
     function followFrame(frame: number): void {
       const rowTop = (frame - 1) * rowHeight;
-      const viewportY = Math.round(rowTop - scrollY.offset$.peek());
+      const viewportY = Math.round(rowTop - scrollTracker.offset$.peek());
       const middleRowIndex = Math.max(Math.floor((viewportHeight / rowHeight - 1) / 2), 0);
       if (!player.isPlaying$.peek()) scrollToOffset(rowTop - middleRowIndex * rowHeight);
       else if (viewportY < 0 || viewportY + rowHeight > viewportHeight) scrollToOffset(rowTop);
     }
     followFrame(player.frame$.peek());
     return player.frame$.onChange(followFrame);
-  }, [player, rowHeight, scrollToOffset, scrollY, viewportHeight]);
+  }, [player, rowHeight, scrollToOffset, scrollTracker, viewportHeight]);
 
   function handleTap(target: GridTarget): void {
     if (target.area === 'gutter') setIsGutterWide(!isGutterWide);

@@ -25,9 +25,12 @@ function ViewportOutline({
   laneWidth: number;
 }): ReactElement {
   const styles = useStyles();
-  const { layout, scrollY } = grid;
+  const { layout, scrollTracker } = grid;
   const contentHeight = layout.rowCount * layout.rowHeight;
-  const offset = useSharedObservable(scrollY.offset$, (MIN_THUMB_MOVE * contentHeight) / laneWidth);
+  const offset = useSharedObservable(
+    scrollTracker.offset$,
+    (MIN_THUMB_MOVE * contentHeight) / laneWidth,
+  );
   const visibleHeight = Math.min(grid.viewportHeight - grid.bottomInset, contentHeight);
   const visibleWidth = Math.max((laneWidth * visibleHeight) / contentHeight, MIN_VISIBLE_WIDTH);
   const positionStyle = useInterpolatedStyle(

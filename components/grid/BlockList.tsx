@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { ScrollView } from 'react-native';
 
 import { useArrayValue } from '@/components/hooks/useArrayValue';
@@ -12,15 +12,18 @@ import type { GridController } from './useGridController';
 
 function RecycledBlocks({ viewportHeight }: { viewportHeight: number }): ReactElement[] {
   const sheet = useGridSheet();
-  const { layout, scrollY } = useGridContext();
+  const { layout, scrollTracker } = useGridContext();
   const { rowCount, rowHeight } = layout;
+  // A smaller pool would reassign every view, including the one that a screen reader has focused.
+  const [maxViewportHeight, setMaxViewportHeight] = useState(viewportHeight);
+  if (viewportHeight > maxViewportHeight) setMaxViewportHeight(viewportHeight);
   const blockIndexes = useArrayValue(() =>
     assignBlocksToViews({
       rowCount,
       rowHeight,
-      viewportHeight,
-      scrollY: scrollY.offset$.get(),
-      direction: scrollY.direction$.get(),
+      viewportHeight: maxViewportHeight,
+      scrollY: scrollTracker.offset$.get(),
+      direction: scrollTracker.direction$.get(),
     }),
   );
   return blockIndexes.map((blockIndex, viewIndex) => (

@@ -60,16 +60,16 @@ const CarriedLabel = memo(function CarriedLabel({
   );
 });
 
-function getMinLength(scrollY: ScrollTracker): number {
-  return scrollY.isFast$.get() ? MIN_LENGTH_DURING_FAST_SCROLL : 1;
+function getMinLength(scrollTracker: ScrollTracker): number {
+  return scrollTracker.isFast$.get() ? MIN_LENGTH_DURING_FAST_SCROLL : 1;
 }
 
 function CarriedLabelRow({ height }: { height: number }): ReactElement[] {
   const sheet = useGridSheet();
-  const { layout, renderedColumns, scrollY } = useGridContext();
+  const { layout, renderedColumns, scrollTracker } = useGridContext();
   const labels = useArrayValue(() => {
-    const topFrame = getFirstVisibleFrame(scrollY.offset$.get(), layout.rowHeight);
-    const minLength = getMinLength(scrollY);
+    const topFrame = getFirstVisibleFrame(scrollTracker.offset$.get(), layout.rowHeight);
+    const minLength = getMinLength(scrollTracker);
     return renderedColumns.map(({ column }) => {
       const exposure = findTopExposure(getColumnExposures(sheet, column.id), topFrame);
       const isCarried = exposure && exposure.startFrame < topFrame && exposure.length >= minLength;
@@ -91,15 +91,15 @@ function CarriedLabelRow({ height }: { height: number }): ReactElement[] {
 function CarriedMarker(): ReactElement | null {
   const styles = useStyles();
   const { markers } = useGridSheet();
-  const { layout, scrollY } = useGridContext();
+  const { layout, scrollTracker } = useGridContext();
   const { rowHeight, gutterWidth } = layout;
 
   const carriedMarkers = useArrayValue(() => {
-    const topFrame = getFirstVisibleFrame(scrollY.offset$.get(), rowHeight);
+    const topFrame = getFirstVisibleFrame(scrollTracker.offset$.get(), rowHeight);
     const coveringMarkers = findMarkersAtFrame(markers, topFrame);
     // A marker that starts on the top row has its own chip there.
     if (coveringMarkers.at(-1)?.frame === topFrame) return [];
-    const minLength = getMinLength(scrollY);
+    const minLength = getMinLength(scrollTracker);
     return coveringMarkers.filter(({ length }) => length >= minLength);
   });
   const marker = carriedMarkers.at(-1);
@@ -116,8 +116,8 @@ function CarriedMarker(): ReactElement | null {
 /** Labels, in parentheses at the top of the viewport, the holds and markers that began above it. */
 export const CarriedLabels = memo(function CarriedLabels(): ReactElement | null {
   const styles = useStyles();
-  const { layout, scrollY } = useGridContext();
-  const hasScrolled = useValue(() => scrollY.direction$.get() !== null);
+  const { layout, scrollTracker } = useGridContext();
+  const hasScrolled = useValue(() => scrollTracker.direction$.get() !== null);
   if (!hasScrolled) return null;
   const height = Math.round(layout.rowHeight * HEIGHT_RATIO);
   return (

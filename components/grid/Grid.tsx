@@ -121,7 +121,7 @@ export function Grid({
   onTap,
   ...bodyProps
 }: GridProps): ReactElement {
-  const { layout, scrollX, scrollY } = bodyProps.controller;
+  const { layout, scrollX, scrollTracker } = bodyProps.controller;
   const { columns } = sheet;
   const { lengthFrames } = sheet.scene;
   const renderedColumns = useRenderedColumns(columns, bodyProps.controller);
@@ -133,7 +133,7 @@ export function Grid({
       columns,
       layout,
       scrollX,
-      scrollY,
+      scrollTracker,
       renderedColumns,
       rowActions,
       onRowAction,
@@ -147,7 +147,7 @@ export function Grid({
       renderedColumns,
       rowActions,
       scrollX,
-      scrollY,
+      scrollTracker,
     ],
   );
   return (

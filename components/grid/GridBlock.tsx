@@ -28,9 +28,9 @@ const [BlockContext, useBlock] = createRequiredContext<GridBlockProps>('BlockCon
 
 function BlockRows(): ReactElement[] {
   const { sheet, range } = useBlock();
-  const { fps, scrollY, rowActions, onRowAction } = useGridContext();
+  const { fps, scrollTracker, rowActions, onRowAction } = useGridContext();
   // Without descriptions, a recycled row renders only if the weight of its line changes.
-  const descriptions = useValue(scrollY.isFast$.get) ? null : describeRows(sheet, fps, range);
+  const descriptions = useValue(scrollTracker.isFast$.get) ? null : describeRows(sheet, fps, range);
   return times(countFrames(range), (rowIndex) => {
     const frame = range.startFrame + rowIndex;
     return (

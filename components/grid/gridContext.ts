@@ -22,7 +22,7 @@ export interface GridContextValue {
   columns: readonly Column[];
   layout: GridLayout;
   scrollX: SharedValue<number>;
-  scrollY: ScrollTracker;
+  scrollTracker: ScrollTracker;
   /** The columns in or near the viewport. The others are not rendered. */
   renderedColumns: readonly { column: Column; left: number }[];
   rowActions?: readonly RowAction[];

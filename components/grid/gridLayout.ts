@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp';
 
 import { countFrames, type FrameRange } from '@/domain/frameRange';
 
-/** Rows that are rendered and recycled together. Recycling each row draws a fifth as many frames per second while scrolling. */
+/** Rows that are rendered and recycled together. */
 export const ROWS_PER_BLOCK = 12;
 export const GRID_HEADER_HEIGHT = 46;
 

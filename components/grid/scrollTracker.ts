@@ -3,14 +3,14 @@ import debounce from 'lodash/debounce';
 import type { Services } from '@/services/services';
 import { createObservableValue, type ReadonlyObservableValue } from '@/state/observableValue';
 
-/** About 60 rows a second, at which text cannot be read. */
-const FAST_POINTS_PER_MS = 2;
+/** Points per millisecond. A scroll becomes fast at about 60 rows a second, and stays so above 30. */
+const FAST_SPEEDS = { enter: 2, exit: 1 };
 /** A longer interval between two offsets separates two scrolls. */
-const SCROLL_END_TIMEOUT_MS = 120;
+const SCROLL_END_TIMEOUT_MS = 250;
 /** A phone reports a requested offset rounded to pixels, which is not a change of direction. */
 const MIN_DIRECTION_DISTANCE = 1;
 
-/** Null until the first scroll. */
+/** Null until the first touch or scroll, so the offset is then 0. */
 export type ScrollDirection = 'up' | 'down' | null;
 
 export interface ScrollTracker {
@@ -21,6 +21,8 @@ export interface ScrollTracker {
    * labels. False after a single jump, and whenever a screen reader is on.
    */
   isFast$: ReadonlyObservableValue<boolean>;
+  /** Gives the tracker its first direction, which renders the blocks below the viewport. */
+  prepareScroll: () => void;
   recordOffset: (offset: number) => void;
 }
 
@@ -34,21 +36,26 @@ export function createScrollTracker({
   const scheduleScrollEnd = debounce(() => isFast$.set(false), SCROLL_END_TIMEOUT_MS);
   let previousTime = -Infinity;
 
+  function prepareScroll(): void {
+    direction$.set(direction$.peek() ?? 'down');
+  }
+
   function recordOffset(offset: number): void {
     const distance = Math.abs(offset - offset$.peek());
     if (distance === 0) return;
     const time = clock.getMonotonicTime();
     const elapsedMs = time - previousTime;
     previousTime = time;
-    const isFast = elapsedMs < SCROLL_END_TIMEOUT_MS && distance > FAST_POINTS_PER_MS * elapsedMs;
+    const minSpeed = FAST_SPEEDS[isFast$.peek() ? 'exit' : 'enter'];
+    const isFast = elapsedMs < SCROLL_END_TIMEOUT_MS && distance > minSpeed * elapsedMs;
     if (isFast && !screenReader.isEnabled()) {
       isFast$.set(true);
       scheduleScrollEnd();
     }
-    if (distance >= MIN_DIRECTION_DISTANCE || !direction$.peek())
-      direction$.set(offset > offset$.peek() ? 'down' : 'up');
+    if (distance < MIN_DIRECTION_DISTANCE) prepareScroll();
+    else direction$.set(offset > offset$.peek() ? 'down' : 'up');
     offset$.set(offset);
   }
 
-  return { offset$, direction$, isFast$, recordOffset };
+  return { offset$, direction$, isFast$, prepareScroll, recordOffset };
 }

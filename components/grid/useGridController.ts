@@ -60,7 +60,7 @@ export function useGridController({
   );
   const scrollX = useSharedValue(0);
   const uncoveredHeight = viewportHeight - bottomInset;
-  const { listRef, scrollY, handleScroll, scrollToOffset } = useListScroll(
+  const { listRef, scrollTracker, handleScroll, scrollToOffset } = useListScroll(
     rowCount * rowHeight - uncoveredHeight,
   );
 
@@ -69,11 +69,11 @@ export function useGridController({
   }, [layout.maxScrollX, scrollX]);
 
   const findTarget = useStableCallback((point: { x: number; y: number }) =>
-    findGridTarget(layout, point, { x: scrollX.get(), y: scrollY.offset$.peek() }),
+    findGridTarget(layout, point, { x: scrollX.get(), y: scrollTracker.offset$.peek() }),
   );
 
   const getTopFrame = useStableCallback(() =>
-    clamp(getFirstVisibleFrame(scrollY.offset$.peek(), rowHeight), 1, rowCount),
+    clamp(getFirstVisibleFrame(scrollTracker.offset$.peek(), rowHeight), 1, rowCount),
   );
 
   const scrollToFrame = useStableCallback((frame: number) =>
@@ -86,7 +86,7 @@ export function useGridController({
       const rowTop = (frame - 1) * rowHeight;
       scrollToOffset(
         clamp(
-          scrollY.offset$.peek(),
+          scrollTracker.offset$.peek(),
           rowTop + rowHeight + margin - uncoveredHeight,
           rowTop - margin,
         ),
@@ -111,7 +111,7 @@ export function useGridController({
       bottomInset,
       viewportHeight,
       scrollX,
-      scrollY,
+      scrollTracker,
       listRef,
       handleViewportLayout,
       handleScroll,
@@ -127,7 +127,7 @@ export function useGridController({
       bottomInset,
       viewportHeight,
       scrollX,
-      scrollY,
+      scrollTracker,
       listRef,
       handleViewportLayout,
       handleScroll,

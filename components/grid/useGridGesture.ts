@@ -40,6 +40,7 @@ export function useGridGesture(
     controller.handleScroll(offset);
   });
   const handleTouchBegin = useStableCallback(() => {
+    controller.scrollTracker.prepareScroll();
     momentumRef.current.wasStoppedByTouch =
       clock.getMonotonicTime() - momentumRef.current.lastScrollTime < MOMENTUM_TIMEOUT_MS;
   });

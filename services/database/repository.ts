@@ -57,7 +57,7 @@ async function prepareDatabase(driver: SqlDriver): Promise<void> {
 
 /**
  * Migrates the database behind `driver` and returns a repository that serialises access to it. An
- * earlier repository on `driver` can no longer write, which would make this one's reads stale.
+ * earlier repository on `driver` can no longer write, because this one's reads would become stale.
  */
 export async function openRepository(driver: SqlDriver): Promise<Repository> {
   const connectionState = getConnectionState(driver);

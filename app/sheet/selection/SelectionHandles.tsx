@@ -31,7 +31,7 @@ function Handle({
 }: SelectionHandlesProps & { selection: Selection; edge: 'start' | 'end' }): ReactElement {
   const { columns, layout } = useGridContext();
   const { rowHeight, columnWidth } = layout;
-  const scrollY = useValue(grid.scrollY.offset$.get);
+  const scrollY = useValue(grid.scrollTracker.offset$.get);
   const height = rowHeight * TOUCH_HEIGHT_RATIO;
   const top =
     (edge === 'start' ? range.startFrame - 1 : range.endFrame) * rowHeight - scrollY - height / 2;

@@ -32,10 +32,10 @@ export function useSelectionDrag(tool: SelectionTool, grid: GridController): Sel
     const distance = Math.round(
       clamp(edgeDepth, -MAX_EDGE_DEPTH, MAX_EDGE_DEPTH) * SPEED_PER_POINT * elapsedMs,
     );
-    grid.scrollToOffset(grid.scrollY.offset$.peek() + distance);
+    grid.scrollToOffset(grid.scrollTracker.offset$.peek() + distance);
 
     const frame = getFrameAtOffset(
-      grid.scrollY.offset$.peek() + clamp(viewportY, 0, grid.viewportHeight - 1),
+      grid.scrollTracker.offset$.peek() + clamp(viewportY, 0, grid.viewportHeight - 1),
       grid.layout.rowHeight,
     );
     tool.selectFrames(columnId, anchorFrame, clamp(frame, 1, grid.layout.rowCount));
