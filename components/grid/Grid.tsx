@@ -88,10 +88,10 @@ function useRenderedColumns(
   { layout, scrollX }: GridController,
 ): GridContextValue['renderedColumns'] {
   const { columnWidth, columnViewportWidth } = layout;
-  const firstVisibleIndex = useStepIndex(scrollX, columnWidth);
-  const maxVisibleCount = Math.ceil(columnViewportWidth / columnWidth) + 1;
-  const startIndex = Math.max(firstVisibleIndex - OVERSCAN_COLUMN_COUNT, 0);
-  const endIndex = firstVisibleIndex + maxVisibleCount + OVERSCAN_COLUMN_COUNT;
+  const firstWholeIndex = useStepIndex(scrollX, columnWidth);
+  const startIndex = Math.max(firstWholeIndex - 1 - OVERSCAN_COLUMN_COUNT, 0);
+  const endIndex =
+    firstWholeIndex + Math.ceil(columnViewportWidth / columnWidth) + OVERSCAN_COLUMN_COUNT;
   return useMemo(
     () =>
       columns

@@ -33,11 +33,11 @@ export function useHorizontalScrollStyle(scrollX: SharedValue<number>): Animated
   return useAnimatedStyle<ViewStyle>(() => ({ transform: [{ translateX: -scrollX.get() }] }));
 }
 
-/** Returns `floor(source / stepSize)`, and re-renders only when that index changes. */
+/** Returns `ceil(source / stepSize)`, and re-renders only when that index changes. */
 export function useStepIndex(source: SharedValue<number>, stepSize: number): number {
   const [stepIndex, setStepIndex] = useState(0);
   useAnimatedReaction(
-    () => Math.floor(source.get() / stepSize),
+    () => Math.ceil(source.get() / stepSize),
     (index, previousIndex) => {
       if (index !== previousIndex) scheduleOnRN(setStepIndex, index);
     },

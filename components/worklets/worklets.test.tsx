@@ -74,7 +74,7 @@ it('sends a changed step index to React', () => {
 
   act(() => runWorklet(reactToIndex, runWorklet(readIndex), null));
 
-  expect(result.current).toBe(2);
+  expect(result.current).toBe(3);
 });
 
 describe('the horizontal scroll gesture', () => {
