@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import range from 'lodash/range';
 
 import { getPropertyParameters } from '@/test/propertyParameters';

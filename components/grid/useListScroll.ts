@@ -1,4 +1,4 @@
-import { createRef, type RefObject, useEffect, useState } from 'react';
+import { type RefObject, useEffect, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { useStableCallback } from '@/components/hooks/useStableCallback';
@@ -18,10 +18,13 @@ export interface ListScroll {
 /** Tracks and sets the vertical offset of a list that can scroll as far as `maxOffset`. */
 export function useListScroll(maxOffset: number): ListScroll {
   const services = useServices();
-  const [listRef] = useState(createRef<ScrollView>);
+  const listRef = useRef<ScrollView>(null);
+  const sendCommand = useStableCallback((y: number) =>
+    listRef.current?.scrollTo({ y, animated: false }),
+  );
   const [scrollTracker] = useState(() => createScrollTracker(services));
   const [{ requestOffset, handleScroll, cancelRequests }] = useState(() =>
-    createScrollRequests(scrollTracker, (y) => listRef.current?.scrollTo({ y, animated: false })),
+    createScrollRequests(scrollTracker, sendCommand),
   );
   useEffect(() => cancelRequests, [cancelRequests]);
 
