@@ -34,23 +34,23 @@ it('keeps its direction when a phone rounds an offset to pixels', () => {
 });
 
 it('is fast at two rows per animation frame', () => {
-  expect(trackOffsets([64, 128]).isFast$.peek()).toBe(true);
+  expect(trackOffsets([64, 128, 192]).isFast$.peek()).toBe(true);
 });
 
 it('is not fast at half a row per animation frame', () => {
-  expect(trackOffsets([16, 32]).isFast$.peek()).toBe(false);
+  expect(trackOffsets([16, 32, 48]).isFast$.peek()).toBe(false);
 });
 
 it('stays fast when it slows to just below the speed that made it fast', () => {
-  expect(trackOffsets([64, ...range(128, 1000, 24)]).isFast$.peek()).toBe(true);
+  expect(trackOffsets([64, 128, ...range(192, 1000, 24)]).isFast$.peek()).toBe(true);
 });
 
-it('is not fast after a single jump', () => {
-  expect(trackOffsets([100_000]).isFast$.peek()).toBe(false);
+it('is not fast after a jump and its correction', () => {
+  expect(trackOffsets([100_000, 100_300]).isFast$.peek()).toBe(false);
 });
 
 it('stops being fast when the scroll stops without slowing down', () => {
-  const tracker = trackOffsets([64, 128]);
+  const tracker = trackOffsets([64, 128, 192]);
 
   jest.advanceTimersByTime(250);
 
@@ -58,5 +58,5 @@ it('stops being fast when the scroll stops without slowing down', () => {
 });
 
 it('is never fast while a screen reader is on', () => {
-  expect(trackOffsets([64, 128], { hasScreenReader: true }).isFast$.peek()).toBe(false);
+  expect(trackOffsets([64, 128, 192], { hasScreenReader: true }).isFast$.peek()).toBe(false);
 });

@@ -5,10 +5,12 @@ import { createObservableValue, type ReadonlyObservableValue } from '@/state/obs
 
 /** Points per millisecond. A scroll becomes fast at about 60 rows a second, and stays so above 30. */
 const FAST_SPEEDS = { enter: 2, exit: 1 };
+/** A jump and its correction after a resize make one fast interval, which is not a fast scroll. */
+const MIN_FAST_INTERVAL_COUNT = 2;
 /** A longer interval between two offsets separates two scrolls. */
 const SCROLL_END_TIMEOUT_MS = 250;
-/** A phone reports a requested offset rounded to pixels, which is not a change of direction. */
-const MIN_DIRECTION_DISTANCE = 1;
+/** A phone rounds a requested offset to pixels, which changes neither speed nor direction. */
+const MIN_MOVE_DISTANCE = 1;
 
 /** Null until the first touch or scroll, so the offset is then 0. */
 export type ScrollDirection = 'up' | 'down' | null;
@@ -35,25 +37,32 @@ export function createScrollTracker({
   const isFast$ = createObservableValue(false);
   const scheduleScrollEnd = debounce(() => isFast$.set(false), SCROLL_END_TIMEOUT_MS);
   let previousTime = -Infinity;
+  let fastIntervalCount = 0;
 
   function prepareScroll(): void {
     direction$.set(direction$.peek() ?? 'down');
   }
 
-  function recordOffset(offset: number): void {
-    const distance = Math.abs(offset - offset$.peek());
-    if (distance === 0) return;
+  function updateSpeed(distance: number): void {
     const time = clock.getMonotonicTime();
     const elapsedMs = time - previousTime;
     previousTime = time;
     const minSpeed = FAST_SPEEDS[isFast$.peek() ? 'exit' : 'enter'];
-    const isFast = elapsedMs < SCROLL_END_TIMEOUT_MS && distance > minSpeed * elapsedMs;
-    if (isFast && !screenReader.isEnabled()) {
-      isFast$.set(true);
-      scheduleScrollEnd();
+    const isFastInterval = elapsedMs < SCROLL_END_TIMEOUT_MS && distance > minSpeed * elapsedMs;
+    fastIntervalCount = isFastInterval ? fastIntervalCount + 1 : 0;
+    if (fastIntervalCount < MIN_FAST_INTERVAL_COUNT || screenReader.isEnabled()) return;
+    isFast$.set(true);
+    scheduleScrollEnd();
+  }
+
+  function recordOffset(offset: number): void {
+    const distance = Math.abs(offset - offset$.peek());
+    if (distance === 0) return;
+    prepareScroll();
+    if (distance >= MIN_MOVE_DISTANCE) {
+      updateSpeed(distance);
+      direction$.set(offset > offset$.peek() ? 'down' : 'up');
     }
-    if (distance < MIN_DIRECTION_DISTANCE) prepareScroll();
-    else direction$.set(offset > offset$.peek() ? 'down' : 'up');
     offset$.set(offset);
   }
 
