@@ -14,13 +14,17 @@ function createFieldValidator(
   fieldName: string,
 ): (value: unknown, earlierFields: Fields) => Validation<unknown> {
   const field = schema.fields[fieldName] as Schema<unknown>;
-  const readsSibling = field.meta()?.readsSibling === true;
+  const siblingName = field.meta()?.siblingName as string | undefined;
   const options = { abortEarly: false, disableStackTrace: true };
 
-  function validateField(value: unknown, earlierFields: Fields): Validation<unknown> {
+  function validateField(value: unknown, siblingValue?: unknown): Validation<unknown> {
     try {
-      const castValue: unknown = readsSibling
-        ? schema.validateSyncAt(fieldName, { ...earlierFields, [fieldName]: value }, options)
+      const castValue: unknown = siblingName
+        ? schema.validateSyncAt(
+            fieldName,
+            { [siblingName]: siblingValue, [fieldName]: value },
+            options,
+          )
         : field.validateSync(value, options);
       return { value: castValue, errors: [] };
     } catch (error) {
@@ -29,13 +33,17 @@ function createFieldValidator(
     }
   }
 
-  return readsSibling ? validateField : memoize(validateField);
+  if (!siblingName) return memoize((value: unknown) => validateField(value));
+  const getPairValidator = memoize((value: unknown) =>
+    memoize((siblingValue: unknown) => validateField(value, siblingValue)),
+  );
+  return (value, earlierFields) => getPairValidator(value)(earlierFields[siblingName]);
 }
 
 /**
  * Returns a function that validates and casts the fields of `schema`, and ignores any others. Most
  * values recur throughout a backup, so yup checks each distinct value of a field only once. A field
- * whose rule reads an earlier field declares `meta({ readsSibling: true })`, and is always checked.
+ * whose rule reads an earlier field declares `meta({ siblingName })`, and is checked once per pair.
  */
 export function createFieldsValidator(
   schema: AnyObjectSchema,

@@ -76,7 +76,7 @@ function createEntryLengthSchema(
   fps?: number,
 ): NumberSchema<number> {
   return createFrameCountSchema(subject, fps)
-    .meta({ readsSibling: true })
+    .meta({ siblingName: startFieldName })
     .test('end-frame', LIMIT_MESSAGES.endFrame, (length, context) => {
       const startFrame = (context.parent as Record<string, unknown> | undefined)?.[startFieldName];
       const isPastLimit =
@@ -144,7 +144,7 @@ export const startFrameSchema = createIntegerSchema('The start frame', FRAME_BOU
 
 /** An end frame that is not before the sibling field `startFrame`. */
 export const endFrameSchema = createIntegerSchema('The end frame', FRAME_BOUNDS)
-  .meta({ readsSibling: true })
+  .meta({ siblingName: 'startFrame' })
   .test(
     'not-before-start',
     'The end frame can’t be before the start frame.',
