@@ -1,6 +1,8 @@
+import throttle from 'lodash/throttle';
 import { useEffect, useRef, useState } from 'react';
 
 import { useStableCallback } from '@/components/hooks/useStableCallback';
+import { DURATIONS_MS } from '@/constants/tokens';
 import { type BackupValidation, rejectBackup } from '@/domain/backup/backupFormat';
 import { readBackup } from '@/domain/backup/readBackup';
 import { useServices } from '@/state/contexts';
@@ -10,6 +12,9 @@ export type BackupFileState =
   | { status: 'unselected' }
   | { status: 'validating'; fileName: string; fraction: number }
   | { status: 'validated'; fileName?: string; validation: BackupValidation };
+
+/** A smaller file is usually checked so soon that its progress would only flash. */
+const SMALL_FILE_BYTE_COUNT = 200_000;
 
 const UNREADABLE_FILE = rejectBackup(
   'This file couldn’t be read.',
@@ -27,8 +32,12 @@ export function useBackupFile(): [BackupFileState, () => void] {
     const file = await filePicker.pickFile();
     if (!file) return;
     const fileName = file.name;
-    const showProgress = (fraction: number): void =>
-      setState({ status: 'validating', fileName, fraction });
+    const isSmall = file.byteCount !== null && file.byteCount < SMALL_FILE_BYTE_COUNT;
+    const showProgress = throttle(
+      (fraction: number) => setState({ status: 'validating', fileName, fraction }),
+      DURATIONS_MS.progressDelay,
+      { leading: !isSmall },
+    );
     showProgress(0);
     try {
       const validation = await readBackup(
@@ -37,6 +46,7 @@ export function useBackupFile(): [BackupFileState, () => void] {
       );
       setState({ status: 'validated', fileName, validation });
     } finally {
+      showProgress.cancel();
       file.releaseCopy();
     }
   }
