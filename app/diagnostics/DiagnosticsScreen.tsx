@@ -66,6 +66,7 @@ function DiagnosticsView({ sheet, project }: OpenSheet): ReactElement {
       />
       <ScreenList
         header={header}
+        hasHeaderInput
         items={diagnostics}
         getKey={(_diagnostic, index) => String(index)}
         estimatedItemHeight={62}
