@@ -6,7 +6,7 @@ import type { ReadonlyObservableValue } from '@/state/observableValue';
 /** Like `useValue`, but a screen that is covered by another renders a change only on its return. */
 export function useValueWhileFocused<T>(source$: ReadonlyObservableValue<T>): T {
   const navigation = useNavigation();
-  const subscribe = useCallback(
+  const addListeners = useCallback(
     (notifyReact: () => void) => {
       const removeFocusListener = navigation.addListener('focus', notifyReact);
       const removeChangeListener = source$.onChange(() => {
@@ -19,5 +19,5 @@ export function useValueWhileFocused<T>(source$: ReadonlyObservableValue<T>): T 
     },
     [navigation, source$],
   );
-  return useSyncExternalStore(subscribe, source$.peek);
+  return useSyncExternalStore(addListeners, source$.peek);
 }
