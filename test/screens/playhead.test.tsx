@@ -34,12 +34,11 @@ it('shows frame 49 and its timecode after one second at double speed', async () 
 it('updates the active label on each frame', async () => {
   const { advanceTime } = await startPlayback();
 
-  const shownLabels = [42, 42, 42, 42].map((durationMs) => {
-    advanceTime(durationMs);
-    return screen.getByTestId('active-labels').props.children;
-  });
+  for (const expectedLabel of ['2', '3', '–', '5']) {
+    advanceTime(42);
 
-  expect(shownLabels).toEqual(['2', '3', '–', '5']);
+    expect(screen.getByTestId('active-labels')).toHaveTextContent(expectedLabel);
+  }
 });
 
 it('shows a marker that covers the current frame', async () => {
