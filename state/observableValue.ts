@@ -1,4 +1,4 @@
-import { observable, ObservableHint } from '@legendapp/state';
+import { observable } from '@legendapp/state';
 
 /** An observable immutable value. `get` is tracked by `useValue`; `peek` is not. */
 export interface ReadonlyObservableValue<T> {
@@ -13,20 +13,23 @@ export interface ObservableValue<T> extends ReadonlyObservableValue<T> {
 }
 
 /**
- * Holds `initialValue` inside an opaque object, so that Legend State compares it by reference. It
- * would otherwise traverse every record on each `set`, even in an opaque array.
+ * Values are compared by reference. Legend State observes only a version number, because it would
+ * traverse every record of an observed value on each `set`, even in an opaque array.
  */
 export function createObservableValue<T>(initialValue: T): ObservableValue<T> {
-  const holder$ = observable(ObservableHint.opaque<{ value: unknown }>({ value: initialValue }));
+  const version$ = observable(0);
   let currentValue = initialValue;
   return {
-    get: () => holder$.get().value as T,
+    get: () => {
+      version$.get();
+      return currentValue;
+    },
     peek: () => currentValue,
     set: (value) => {
       if (value === currentValue) return;
       currentValue = value;
-      holder$.set(ObservableHint.opaque({ value }));
+      version$.set((version) => version + 1);
     },
-    onChange: (listener) => holder$.onChange(() => listener(currentValue)),
+    onChange: (listener) => version$.onChange(() => listener(currentValue)),
   };
 }
