@@ -1,7 +1,5 @@
-import type { ScrollTracker } from './scrollTracker';
+import { OFFSET_TOLERANCE, type ScrollTracker } from './scrollTracker';
 
-/** A phone rounds a requested offset to pixels. */
-const OFFSET_TOLERANCE = 1;
 const RETRY_DELAY_MS = 50;
 const SCROLL_EVENT_TIMEOUT_MS = 500;
 

@@ -9,8 +9,8 @@ const FAST_SPEEDS = { enter: 2, exit: 1 };
 const MIN_FAST_INTERVAL_COUNT = 2;
 /** A longer interval between two offsets separates two scrolls. */
 const SCROLL_END_TIMEOUT_MS = 250;
-/** A phone rounds a requested offset to pixels, which changes neither speed nor direction. */
-const MIN_MOVE_DISTANCE = 1;
+/** A phone rounds a requested offset to pixels, so a smaller difference is not a move. */
+export const OFFSET_TOLERANCE = 1;
 
 /** Null until the first touch or scroll, so the offset is then 0. */
 export type ScrollDirection = 'up' | 'down' | null;
@@ -59,7 +59,7 @@ export function createScrollTracker({
     const distance = Math.abs(offset - offset$.peek());
     if (distance === 0) return;
     prepareScroll();
-    if (distance >= MIN_MOVE_DISTANCE) {
+    if (distance >= OFFSET_TOLERANCE) {
       updateSpeed(distance);
       direction$.set(offset > offset$.peek() ? 'down' : 'up');
     }
