@@ -11,7 +11,12 @@ import { useStableCallback } from './hooks/useStableCallback';
 import { OVERVIEW_INSET, TimingOverview } from './TimingOverview';
 
 /** The shortest move of a thumb that is worth drawing, in points. */
-export const MIN_THUMB_MOVE = 0.25;
+const MIN_THUMB_MOVE = 0.25;
+
+/** Returns the smallest change that moves a thumb, for a value whose `valueSpan` fills `laneWidth`. */
+export function getMinThumbChange(valueSpan: number, laneWidth: number): number {
+  return (MIN_THUMB_MOVE * valueSpan) / laneWidth;
+}
 
 interface ScrubAreaProps {
   frameCount: number;

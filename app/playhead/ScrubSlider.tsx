@@ -3,7 +3,7 @@ import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
 import Animated from 'react-native-reanimated';
 
 import { AdjustableView } from '@/components/AdjustableView';
-import { FrameScrubber, MIN_THUMB_MOVE } from '@/components/FrameScrubber';
+import { FrameScrubber, getMinThumbChange } from '@/components/FrameScrubber';
 import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { createStylesHook } from '@/components/themeContext';
 import { OVERVIEW_INSET } from '@/components/TimingOverview';
@@ -24,7 +24,7 @@ function Thumb({ player, lengthFrames, laneWidth }: ThumbProps): ReactElement {
   const styles = useStyles();
   const sharedFrame = useSharedObservable(
     player.frame$,
-    (MIN_THUMB_MOVE * lengthFrames) / laneWidth,
+    getMinThumbChange(lengthFrames, laneWidth),
   );
   const positionStyle = useInterpolatedStyle(
     sharedFrame,

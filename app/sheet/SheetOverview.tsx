@@ -2,7 +2,7 @@ import { type ReactElement, useCallback, useMemo } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
-import { FrameScrubber, MIN_THUMB_MOVE } from '@/components/FrameScrubber';
+import { FrameScrubber, getMinThumbChange } from '@/components/FrameScrubber';
 import type { GridController } from '@/components/grid/useGridController';
 import { useSharedObservable } from '@/components/hooks/useSharedObservable';
 import { createStylesHook } from '@/components/themeContext';
@@ -29,7 +29,7 @@ function ViewportOutline({
   const contentHeight = layout.rowCount * layout.rowHeight;
   const offset = useSharedObservable(
     scrollTracker.offset$,
-    (MIN_THUMB_MOVE * contentHeight) / laneWidth,
+    getMinThumbChange(contentHeight, laneWidth),
   );
   const visibleHeight = Math.min(grid.viewportHeight - grid.bottomInset, contentHeight);
   const visibleWidth = Math.max((laneWidth * visibleHeight) / contentHeight, MIN_VISIBLE_WIDTH);
